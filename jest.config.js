@@ -1,0 +1,47 @@
+// Dependencies that ship ES modules or untranspiled React Native source.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'lucide-react-native',
+  'immer',
+  'react-redux',
+  '@reduxjs/toolkit',
+  'ensure-string',
+  '@exodus/bytes',
+];
+
+const sharedOptions = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+};
+
+const createPlatformProject = (platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpReactNative.ts'],
+  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/expo/*.test.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,test,plugins}/**/*.test.{ts,js}'],
+      testPathIgnorePatterns: ['<rootDir>/src/services/expo/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
