@@ -27,3 +27,7 @@ function rollBackTransaction(database: SqlDatabase): void {
     // SQLite rolls back by itself on some errors (SQLITE_FULL), and ROLLBACK then fails.
   }
 }
+
+export function isConstraintError(error: unknown): boolean {
+  return error instanceof Error && error.message.includes('constraint failed');
+}

@@ -1,0 +1,137 @@
+import { saveDetectedDebits } from '../database/detectionResults';
+import {
+  countExclusiveTransactions,
+  deleteImport,
+  insertImport,
+  readLedger,
+  readLedgerWithoutImport,
+  type LedgerRow,
+} from '../database/ledgerQueries';
+import type { ProgressReporter } from '../domain/chunks';
+import {
+  classifyTransactions,
+  type ClassifiedTransaction,
+} from '../domain/detection/classification';
+import { detectDebits } from '../domain/detection/debitDetection';
+import { describeWatchlistChanges, type WatchlistChanges } from '../domain/importSummary';
+import type { StatementPeriod } from '../domain/ledger';
+import { matchSavedTransactions } from '../domain/statement/duplicateMatching';
+import { hashTransactions } from '../domain/statement/transactionHash';
+import type {
+  ColumnMap,
+  HashedTransaction,
+  SkippedRow,
+  StatementReading,
+} from '../domain/statement/types';
+import { commitChange } from './commitChange';
+import type { AppThunk } from './store';
+
+/** What saving a reading would do. Preparing one changes nothing. */
+export interface ImportPlan {
+  period: StatementPeriod;
+  skippedRows: SkippedRow[];
+  newTransactions: HashedTransaction[];
+  /** The file's already imported rows, each with the id of the saved transaction. */
+  matchedRows: LedgerRow[];
+  isPossiblyOtherAccount: boolean;
+}
+
+export interface ImportSummary extends WatchlistChanges {
+  addedTransactionCount: number;
+  /** Already imported rows included. */
+  skippedRowCount: number;
+}
+
+/** Returns null when `reading` has a problem that the user must resolve first. */
+export function planImport(
+  reading: StatementReading,
+  reportProgress: ProgressReporter,
+): AppThunk<Promise<ImportPlan | null>> {
+  return async (_dispatch, _getState, { getDatabase }) => {
+    const { period, skippedRows, problem } = reading;
+    if (problem || !period) return null;
+    const transactions = await hashTransactions(reading.transactions, reportProgress);
+    const { newTransactions, matchedTransactionIds, isPossiblyOtherAccount } =
+      matchSavedTransactions(transactions, readLedger(getDatabase()));
+    const newHashes = new Set(newTransactions.map(({ hash }) => hash));
+    const matchedRows = transactions
+      .filter(({ hash }) => !newHashes.has(hash))
+      .map((row, index) => ({ ...row, id: matchedTransactionIds[index] ?? '' }));
+    return { period, skippedRows, newTransactions, matchedRows, isPossiblyOtherAccount };
+  };
+}
+
+export function saveImport(
+  fileName: string,
+  columnMap: ColumnMap,
+  plan: ImportPlan,
+  reportProgress: ProgressReporter,
+): AppThunk<Promise<ImportSummary>> {
+  return async (dispatch, getState, { services, getDatabase }) => {
+    const { period, skippedRows, newTransactions, matchedRows } = plan;
+    const newRows = newTransactions.map((row) => ({ ...row, id: services.createId() }));
+    const ledger = await classifyTransactions(
+      [...newRows, ...readLedger(getDatabase())],
+      reportProgress,
+    );
+    const detectedDebits = detectDebits(ledger);
+    const skippedCount = skippedRows.length + matchedRows.length;
+
+    const snapshotBefore = getState().snapshot;
+    dispatch(
+      commitChange((database, context) => {
+        const statementImport = {
+          id: context.createId(),
+          fileName,
+          importedAt: context.now,
+          columnMap,
+          rowCount: newRows.length + matchedRows.length,
+          skippedCount,
+          ...period,
+        };
+        insertImport(database, statementImport, attachKeys(newRows, ledger), matchedRows);
+        saveDetectedDebits(database, detectedDebits, context);
+      }),
+    );
+    return {
+      addedTransactionCount: newRows.length,
+      skippedRowCount: skippedCount,
+      ...describeWatchlistChanges(snapshotBefore, getState().snapshot),
+    };
+  };
+}
+
+export function countUndoableTransactions(importId: string): AppThunk<number> {
+  return (_dispatch, _getState, { getDatabase }) =>
+    countExclusiveTransactions(getDatabase(), importId);
+}
+
+/** Removes an import and the transactions that no other import holds, then detects again. */
+export function undoImport(
+  importId: string,
+  reportProgress: ProgressReporter,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { getDatabase }) => {
+    const remainingRows = readLedgerWithoutImport(getDatabase(), importId);
+    const ledger = await classifyTransactions(remainingRows, reportProgress);
+    const detectedDebits = detectDebits(ledger);
+    dispatch(
+      commitChange((database, context) => {
+        deleteImport(database, importId, attachKeys(remainingRows, ledger));
+        saveDetectedDebits(database, detectedDebits, context);
+      }),
+    );
+  };
+}
+
+/** Copies each row's key and reference from the item of `ledger` at the same index. */
+function attachKeys<Row extends LedgerRow>(
+  rows: Row[],
+  ledger: ClassifiedTransaction[],
+): (Row & Pick<ClassifiedTransaction, 'normalizedKey' | 'reference'>)[] {
+  return rows.map((row, index) => ({
+    ...row,
+    normalizedKey: ledger[index]?.normalizedKey ?? '',
+    reference: ledger[index]?.reference ?? null,
+  }));
+}
