@@ -1,0 +1,104 @@
+import { sumBy } from '../collections';
+import type { Cadence, DebitKind, DebitPattern } from '../debit';
+import { inferSchedule } from '../schedule/scheduleInference';
+import type { ClassifiedTransaction } from './classification';
+import { createMerchantName } from './merchantName';
+import { findMerchantSeries } from './merchantSeries';
+import { readsAsDebitOrder, selectReference } from './references';
+import { findReturnedCharges } from './returnedCharges';
+import { removeRepeats } from './rhythm';
+import {
+  compareTransactions,
+  excludeSeries,
+  getFirstItem,
+  getLastItem,
+  splitCharges,
+  type Charges,
+  type LedgerContext,
+} from './series';
+import { findUnscheduledDebits } from './unscheduledDebits';
+
+export interface DetectedDebit extends DebitPattern {
+  /** The debit's outflows, oldest first. */
+  transactionIds: string[];
+  /** The subset of `transactionIds` that came back unpaid or was reversed. */
+  returnedTransactionIds: string[];
+}
+
+type Timing = Pick<DebitPattern, 'cadence' | 'dueDay' | 'dueMonth' | 'shiftRule'>;
+
+const NO_TIMING: Timing = {
+  cadence: null,
+  dueDay: null,
+  dueMonth: null,
+  shiftRule: 'nextBusinessDay',
+};
+
+function canBeDebit({ amountCents, wording }: ClassifiedTransaction): boolean {
+  if (amountCents >= 0 || wording.kind === 'itemFee') return false;
+  return wording.kind !== 'cashOrPrepaid' || wording.hasRiskWord;
+}
+
+/** The bank's account fee must not meet a merchant whose name also starts with "Monthly". */
+function getMerchantKey({ wording }: ClassifiedTransaction): string {
+  return wording.kind === 'accountFee' ? `fee:${wording.nameStem}` : wording.nameStem;
+}
+
+function getDebitKind(charge: ClassifiedTransaction): DebitKind {
+  if (readsAsDebitOrder(charge)) return 'debitOrder';
+  if (charge.wording.kind === 'accountFee') return 'fee';
+  return charge.wording.kind === 'card' ? 'card' : 'other';
+}
+
+function inferTiming(charges: Charges, cadence: Cadence | null): Timing {
+  if (cadence === null) return NO_TIMING;
+  const dayNumbers = removeRepeats(charges, cadence).map((charge) => charge.dayNumber);
+  return inferSchedule(cadence, dayNumbers);
+}
+
+function describeDebit(
+  charges: Charges,
+  cadence: Cadence | null,
+  { returnedCharges }: LedgerContext,
+): DetectedDebit {
+  const lastCharge = getLastItem(charges);
+  const paidCharges = charges.filter((charge) => !returnedCharges.has(charge));
+  const countedCharges = paidCharges.length > 0 ? paidCharges : charges;
+  const totalCents = sumBy(countedCharges, (charge) => -charge.amountCents);
+  return {
+    merchantName: createMerchantName(charges),
+    normalizedKey: lastCharge.normalizedKey,
+    reference: selectReference(charges),
+    kind: getDebitKind(lastCharge),
+    ...inferTiming(charges, cadence),
+    meanAmountCents: Math.round(totalCents / countedCharges.length),
+    lastAmountCents: -getLastItem(countedCharges).amountCents,
+    lastDate: lastCharge.date,
+    firstSeenDate: getFirstItem(charges).date,
+    transactionIds: charges.map((charge) => charge.id),
+    returnedTransactionIds: charges
+      .filter((charge) => returnedCharges.has(charge))
+      .map((charge) => charge.id),
+  };
+}
+
+/**
+ * Finds the recurring, irregular and seen-once debits in a whole ledger, credits included. The
+ * result depends only on the dates, descriptions and amounts of `transactions`.
+ */
+export function detectDebits(transactions: readonly ClassifiedTransaction[]): DetectedDebit[] {
+  if (transactions.length === 0) return [];
+  const orderedTransactions = [...transactions].sort(compareTransactions);
+  const ledger: LedgerContext = {
+    lastDayNumber: getLastItem(orderedTransactions).dayNumber,
+    returnedCharges: findReturnedCharges(orderedTransactions),
+  };
+  return splitCharges(orderedTransactions.filter(canBeDebit), getMerchantKey).flatMap((charges) => {
+    const seriesList = findMerchantSeries(charges, ledger);
+    const unscheduledDebits = findUnscheduledDebits(excludeSeries(charges, seriesList), ledger);
+    return [
+      ...seriesList.map((series) => describeDebit(series.charges, series.cadence, ledger)),
+      ...unscheduledDebits.map((group) => describeDebit(group, null, ledger)),
+    ];
+  });
+}

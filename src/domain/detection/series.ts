@@ -1,0 +1,71 @@
+import { compareStrings, groupBy } from '../collections';
+import type { Cadence } from '../debit';
+import type { ClassifiedTransaction } from './classification';
+
+/** A list of transactions in the order of `compareTransactions`. */
+export type Charges = readonly ClassifiedTransaction[];
+
+export interface Series {
+  cadence: Cadence;
+  charges: Charges;
+}
+
+/** The facts about the whole ledger that the search for one merchant's series needs. */
+export interface LedgerContext {
+  lastDayNumber: number;
+  returnedCharges: ReadonlySet<ClassifiedTransaction>;
+}
+
+/** The relative difference that an exchange rate causes between two charges. */
+export const NEAR_AMOUNT_TOLERANCE = 0.06;
+
+/** Orders by date, outflows first. `id` separates only rows that are interchangeable. */
+export function compareTransactions(
+  left: ClassifiedTransaction,
+  right: ClassifiedTransaction,
+): number {
+  return (
+    left.dayNumber - right.dayNumber ||
+    left.amountCents - right.amountCents ||
+    compareStrings(left.description, right.description) ||
+    compareStrings(left.id, right.id)
+  );
+}
+
+/** Returns the difference of two amounts of one sign, as a fraction of the larger magnitude. */
+export function getAmountDifference(leftCents: number, rightCents: number): number {
+  if (leftCents === rightCents) return 0;
+  return Math.abs(leftCents - rightCents) / Math.max(Math.abs(leftCents), Math.abs(rightCents));
+}
+
+export function getFirstItem<Item>(items: readonly Item[]): Item {
+  const item = items[0];
+  if (item === undefined) throw new Error('Expected items to hold at least one element');
+  return item;
+}
+
+export function getLastItem<Item>(items: readonly Item[]): Item {
+  return getFirstItem(items.slice(-1));
+}
+
+/** Maps each item and its successor to a result. */
+export function mapAdjacentPairs<Item, Result>(
+  items: readonly Item[],
+  mapPair: (earlier: Item, later: Item) => Result,
+): Result[] {
+  return items.slice(1).map((later, index) => mapPair(items[index] as Item, later));
+}
+
+export function splitCharges<Key>(
+  charges: Charges,
+  getKey: (charge: ClassifiedTransaction) => Key,
+): Charges[] {
+  return [...groupBy(charges, getKey).values()];
+}
+
+/** Returns the `charges` that are in none of `seriesList`. */
+export function excludeSeries(charges: Charges, seriesList: readonly Series[]): Charges {
+  if (seriesList.length === 0) return charges;
+  const claimedCharges = new Set(seriesList.flatMap((series) => series.charges));
+  return charges.filter((charge) => !claimedCharges.has(charge));
+}

@@ -1,0 +1,32 @@
+import { REVERSAL_WINDOW_DAYS } from '../schedule/reversalWindow';
+import type { ClassifiedTransaction } from './classification';
+import { findStableReferences, readsAsDebitOrder } from './references';
+import { getLastItem, splitCharges, type Charges, type LedgerContext } from './series';
+import { isReadableName } from './wording';
+
+/** More recent amounts than this, without a type word, are purchases that carry a till number. */
+const MAX_UNTYPED_AMOUNT_COUNT = 3;
+
+function isListed(charges: Charges, ledger: LedgerContext): boolean {
+  if (charges.some((charge) => charge.wording.hasRiskWord)) return true;
+  const recentCharges = charges.filter(
+    (charge) => ledger.lastDayNumber - charge.dayNumber <= REVERSAL_WINDOW_DAYS,
+  );
+  if (recentCharges.length === 0) return false;
+  const amountCount = new Set(recentCharges.map((charge) => charge.amountCents)).size;
+  const hasTypeWord = getLastItem(charges).wording.kind === 'debitOrder';
+  return hasTypeWord || amountCount <= MAX_UNTYPED_AMOUNT_COUNT;
+}
+
+/** Groups those of one merchant's `looseCharges` that are listed as seen once or irregular. */
+export function findUnscheduledDebits(looseCharges: Charges, ledger: LedgerContext): Charges[] {
+  const collections = looseCharges.filter(
+    (charge) => charge.wording.hasRiskWord || readsAsDebitOrder(charge),
+  );
+  const references = findStableReferences(collections);
+  const getGroupKey = (charge: ClassifiedTransaction): string => {
+    const fallbackKey = isReadableName(charge.normalizedKey) ? '' : charge.amountCents;
+    return `${charge.normalizedKey}|${references.get(charge) ?? fallbackKey}`;
+  };
+  return splitCharges(collections, getGroupKey).filter((group) => isListed(group, ledger));
+}

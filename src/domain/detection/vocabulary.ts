@@ -1,0 +1,103 @@
+// The words that banks and payment systems add to a description. No merchant belongs here.
+// Every pattern is matched against a template: upper-case words separated by single spaces.
+
+function createPhrasePattern(phrases: readonly string[]): RegExp {
+  return new RegExp(String.raw`(?:^| )(?:${phrases.join('|')})(?= |$)`);
+}
+
+const DEBIT_ORDER_PHRASES = [
+  '(?:EFT |INTERNAL |EXTERNAL |DEBICHECK )?DEBIT[ -]?ORDERS?',
+  'DEBIETORDER',
+  'DIRECT DEBIT',
+  '(?:ACB|MAGTAPE|EFT|(?:REGISTERED |MIGRATED )?DC) DEBI(?:T|ET)',
+  '(?:DC|NAEDO) TRACK',
+  '(?:DEBI-?CHECK|N?AEDO)(?: DEBIT| COLLECTION)?',
+  'EDO COLLECTION',
+  'DEBIT TRANSFER',
+  'DEBIETOORPLASING',
+  '^(?:INSURANCE PREMIUM|VERSEKERINGSPREMIE|SERVICE AGREEMENT|DIENSOOREENKOMS)',
+  '^(?:D O|DD)',
+];
+
+const CARD_PHRASES = [
+  '(?:RECURRING |CHEQUE |DEBIT |CREDIT |VIRTUAL |POS )?CARD (?:PURCHASE|PAYMENT|REFUND)',
+  '(?:POS|ONLINE|INTERNATIONAL|OVERSEAS|CONTACTLESS)(?: LOCAL| INTERNATIONAL)? PURCHASE',
+  '(?:TJEK|DEBIET)?KAART-?AANKOOP',
+  String.raw`CARD(?: NO)?(?= \|)`,
+  'EFFEC',
+  '^(?:POS|PURCHASE|PURCH|AANKOOP)',
+];
+
+const OWN_PAYMENT_PHRASES = [
+  '(?:(?:FNB|BANKING|APP|IB|INTERNET|DIGITAL|EXTERNAL|IMMEDIATE|SCHEDULED|RECURRING|PAYSHAP|RTC) )+' +
+    '(?:PAYMENT|PMT|TRANSFER|TRF)(?: DT)?(?: ABSA BANK)?',
+  '^(?:PAYMENT|TRANSFER|TRF|EFT|BETALING|OORPLASING|PAYSHAP|SEND)',
+  'STOP ORDER',
+  'STANDING ORDER',
+];
+
+const RETURN_PHRASES = [
+  '(?:MAGTAPE )?UNPAID(?: DEBIT)?',
+  'RTD(?:-[A-Z]+)?',
+  'RETURN(?:ED)?',
+  'REVERS(?:AL|ED)',
+  'CORRECTION',
+  'DISPUTED?',
+  'ONBETAAL(?:DE?)?',
+  'TERUGSKRYWING',
+];
+
+export const DEBIT_ORDER_PATTERN = createPhrasePattern(DEBIT_ORDER_PHRASES);
+export const CARD_PATTERN = createPhrasePattern(CARD_PHRASES);
+export const OWN_PAYMENT_PATTERN = createPhrasePattern(OWN_PAYMENT_PHRASES);
+export const RETURN_PATTERN = createPhrasePattern(RETURN_PHRASES);
+
+/** Matches every phrase that names a transaction type and so is no part of a name. */
+export const TYPE_PHRASES_PATTERN = new RegExp(
+  createPhrasePattern([
+    ...RETURN_PHRASES,
+    ...DEBIT_ORDER_PHRASES,
+    ...CARD_PHRASES,
+    ...OWN_PAYMENT_PHRASES,
+    'REFUND',
+  ]).source,
+  'g',
+);
+
+/** Words that introduce a name or a reference, and card processors that precede a merchant. */
+export const LEADING_FILLER_PATTERN =
+  /^(?:(?:TO|AT|FROM|AAN|THE|DT|DEBIT|EXTERNAL|INTERNAL|PAYPAL|PAYFAST|PAYU|YOCO|ZAPPER|SNAPSCAN|SQ|DLO|IK|WWW)[ .])+/;
+
+export const REFERENCE_LABELS = 'REF|REFERENCE|VERW|POL|POLICY|INV|ACC|NO|NR|ID|TXN|TRN';
+
+/** Bureaus collect for others, so their name is used only when there is no other. */
+export const BUREAU_NAMES = 'NETCASH|SAGEPAY|NUPAY|MULTID|STRATCOL|HYPHEN|REALPAY|MOBISUB';
+
+export const CASH_OR_PREPAID_PATTERN = createPhrasePattern([
+  'ATM|OTM|AUTOBANK|WITHDRAWAL|KONTANT(?:ONTTREKKING)?|CASHSEND|EWALLET',
+  String.raw`^CASH(?=$| \|)|CASH (?:SEND|SENT|ADVANCE|BACK)`,
+  'PRE-?PAID|VOORAFBETAALDE?|AIRTIME|LUGTYD|DATA BUNDLE|ELECTRICITY DEBIT',
+]);
+
+export const FEE_PATTERN = createPhrasePattern([
+  'FEES?|[A-Z]*FOOIE?|(?:SERVICE|BANK) CHARGES?|CHARGES|BANKKOSTE',
+]);
+
+/** Fees that someone other than the bank charges. */
+export const THIRD_PARTY_FEE_PATTERN = createPhrasePattern([
+  'S[CK]H?OOL[A-Z]*|COLLEGE|TUITION|CRECHE|AFTERCARE|CLUB|GYM|MEMBERSHIP|LICEN[CS]E|LEVY|HOA',
+]);
+
+export const ACCOUNT_FEE_PATTERN =
+  /(?:FIXED )?(?:MONTHLY|MAANDELIKSE|ANNUAL|MAINTENANCE|MANAGEMENT|ADMIN(?:ISTRATION)?|PACKAGE|ACC(?:OUNT)?)(?: [A-Z]+){0,2}? (?:FEES?|CHARGE|[A-Z]*FOOI)\b/;
+
+/** Kinds of shop, at which regular visits are a habit rather than a contract. */
+export const SHOPPING_PATTERN = createPhrasePattern([
+  '[A-Z]*MART|[A-Z]*MARKET|GROCER(?:S|Y|IES)?|FOODS?|BUTCHER[SY]?|SLAGHUIS|BAKERY?|LIQUORS?|MALL',
+  'CAF+E|KAFEE|COFFEE|RESTAURANT|GRILL|PIZZA|BURGERS?|SUSHI|DELI|PUB|TAKEAWAYS?|CANTEEN|LUNCH',
+  'FUEL|PETROL|DIESEL|GARAGE|SERVICE STATION|PARKING|TOLL|PLAZA|TAXI|CAR ?WASH',
+  'PHARMACY|APTEEK|BARBERS?|SALON|HARDWARE|CINEMAS?',
+]);
+
+/** Card networks append the merchant's country, and some banks join it to the town. */
+export const CARD_COUNTRY_PATTERN = /ZAF?$/;
