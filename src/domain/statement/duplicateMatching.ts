@@ -1,0 +1,106 @@
+import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { groupBy } from '../collections';
+
+import { findPeriod, isInPeriod, type Period } from './period';
+import type { DuplicateMatch, HashedTransaction, StatementTransaction } from './types';
+
+type SavedTransaction = HashedTransaction & { id: string };
+
+/** Fewer matches by date and amount can be coincidences. */
+const MIN_REWORDED_MATCH_COUNT = 5;
+const MIN_REWORDED_MATCH_SHARE = 0.8;
+
+/** A longer run of days without a saved transaction is taken as not imported. */
+const MAX_IMPORTED_GAP_DAYS = 10;
+
+const MIN_OTHER_ACCOUNT_OVERLAP_DAYS = 14;
+
+function createDateAmountKey({ date, amountCents }: StatementTransaction): string {
+  return `${date} ${amountCents}`;
+}
+
+function listDistinctDates(transactions: readonly StatementTransaction[]): CalendarDate[] {
+  return [...new Set(transactions.map(({ date }) => date))].sort();
+}
+
+function findImportedPeriods(savedTransactions: readonly SavedTransaction[]): Period[] {
+  const periods: Period[] = [];
+  for (const date of listDistinctDates(savedTransactions)) {
+    const period = periods[periods.length - 1];
+    if (period && countDaysBetween(period.lastDate, date) <= MAX_IMPORTED_GAP_DAYS) {
+      period.lastDate = date;
+    } else {
+      periods.push({ firstDate: date, lastDate: date });
+    }
+  }
+  return periods;
+}
+
+/** Pairs each of `transactions` with a saved one that has its key. Each is paired at most once. */
+function pairByKey(
+  transactions: readonly HashedTransaction[],
+  savedTransactions: readonly SavedTransaction[],
+  getKey: (transaction: HashedTransaction) => string,
+): Map<HashedTransaction, SavedTransaction> {
+  const savedByKey = groupBy(savedTransactions, getKey);
+  const pairs = new Map<HashedTransaction, SavedTransaction>();
+  for (const transaction of transactions) {
+    const savedTransaction = savedByKey.get(getKey(transaction))?.pop();
+    if (savedTransaction) pairs.set(transaction, savedTransaction);
+  }
+  return pairs;
+}
+
+/** Returns whether `matchCount` is nearly all of the file's rows in already imported periods. */
+function isSamePeriod(
+  matchCount: number,
+  fileTransactions: readonly HashedTransaction[],
+  savedTransactions: readonly SavedTransaction[],
+): boolean {
+  if (matchCount < MIN_REWORDED_MATCH_COUNT) return false;
+  const periods = findImportedPeriods(savedTransactions);
+  const overlapCount = fileTransactions.filter(({ date }) =>
+    periods.some((period) => isInPeriod(date, period)),
+  ).length;
+  return matchCount >= overlapCount * MIN_REWORDED_MATCH_SHARE;
+}
+
+/** Returns whether `transactions` span weeks inside the period of `otherTransactions`. */
+function spansWeeksWithin(
+  transactions: readonly StatementTransaction[],
+  otherTransactions: readonly StatementTransaction[],
+): boolean {
+  const otherPeriod = findPeriod(otherTransactions);
+  const overlap =
+    otherPeriod && findPeriod(transactions.filter(({ date }) => isInPeriod(date, otherPeriod)));
+  if (!overlap) return false;
+  return countDaysBetween(overlap.firstDate, overlap.lastDate) >= MIN_OTHER_ACCOUNT_OVERLAP_DAYS;
+}
+
+/** Separates a file's new transactions from those that are saved, in the same or other wording. */
+export function matchSavedTransactions(
+  fileTransactions: HashedTransaction[],
+  savedTransactions: SavedTransaction[],
+): DuplicateMatch {
+  const hashPairs = pairByKey(fileTransactions, savedTransactions, ({ hash }) => hash);
+  const hashMatchedTransactions = new Set(hashPairs.values());
+  const rewordedPairs = pairByKey(
+    fileTransactions.filter((transaction) => !hashPairs.has(transaction)),
+    savedTransactions.filter((transaction) => !hashMatchedTransactions.has(transaction)),
+    createDateAmountKey,
+  );
+  const isReworded =
+    rewordedPairs.size > 0 &&
+    isSamePeriod(hashPairs.size + rewordedPairs.size, fileTransactions, savedTransactions);
+  const pairs = isReworded ? new Map([...hashPairs, ...rewordedPairs]) : hashPairs;
+
+  return {
+    newTransactions: fileTransactions.filter((transaction) => !pairs.has(transaction)),
+    matchedTransactionIds: [...pairs.values()].map(({ id }) => id),
+    // Both directions are needed: a file that fills a gap lies inside the saved period too.
+    isPossiblyOtherAccount:
+      pairs.size === 0 &&
+      spansWeeksWithin(savedTransactions, fileTransactions) &&
+      spansWeeksWithin(fileTransactions, savedTransactions),
+  };
+}

@@ -1,0 +1,43 @@
+import { isNegativeAmount, parseAmountCell } from './amountCell';
+import { getCellTexts, type CsvRow } from './csvRows';
+
+const OPENING_LABEL = String.raw`(?:open(?:ing)?|start(?:ing)?|previous) balance|(?:balance )?(?:brought forward|b/fw?d?)|openings?saldo|beginsaldo|(?:saldo )?oorgebring`;
+const CLOSING_LABEL = String.raw`(?:clos(?:e|ing)|end(?:ing)?|available|current) balance|(?:balance )?(?:carried forward|c/fw?d?)|(?:af)?sluitings?saldo|eindsaldo|(?:saldo )?oorgedra|provisional statement`;
+const TOTAL_LABEL = String.raw`(?:sub|grand) ?-?total|totals|totaal|total(?=:)|total (?:debits?|credits?|fees|money (?:in|out))`;
+const LABEL_END = String.raw`(?: as (?:at|of)\b.*|[\s\d:./-]*)$`;
+
+const OPENING_PATTERN = new RegExp(`^(?:${OPENING_LABEL})${LABEL_END}`, 'i');
+
+/** The whole text must match: "Total Sandton" and "New Balance" are merchants. */
+const SUMMARY_PATTERN = new RegExp(
+  `^(?:${OPENING_LABEL}|${CLOSING_LABEL}|${TOTAL_LABEL})${LABEL_END}`,
+  'i',
+);
+
+/** Without a date, a row is no transaction, so shorter labels suffice. */
+const UNDATED_SUMMARY_PATTERN = /^(?:total|balance|saldo|open|close|summary|sum|end)\b/i;
+
+/** Returns whether a dated row with this `description` is an opening, closing or total row. */
+export function isSummaryDescription(description: string): boolean {
+  return SUMMARY_PATTERN.test(description);
+}
+
+export function isUndatedSummaryRow({ cells }: CsvRow): boolean {
+  const texts = getCellTexts(cells);
+  // A row whose date is damaged keeps the digits that a summary's label lacks.
+  const hasDamagedDate = texts.some((text) => /^\d{1,4}[-/]\w{1,9}[-/]\d{1,4}$/.test(text));
+  return texts.some(
+    (text) => SUMMARY_PATTERN.test(text) || (!hasDamagedDate && UNDATED_SUMMARY_PATTERN.test(text)),
+  );
+}
+
+/** Returns the last number of each row that is labelled as an opening balance. */
+export function findOpeningBalancesCents(rows: readonly CsvRow[]): number[] {
+  return rows.flatMap(({ cells }) => {
+    const texts = getCellTexts(cells).filter((text) => text !== '');
+    if (!texts.some((text) => OPENING_PATTERN.test(text))) return [];
+    const amount = texts.flatMap((text) => parseAmountCell(text) ?? []).pop();
+    if (!amount) return [];
+    return [isNegativeAmount(amount) ? -amount.magnitudeCents : amount.magnitudeCents];
+  });
+}
