@@ -5,13 +5,13 @@ import { hasEnoughEvidence, isMostlyConsecutive } from './chainEvidence';
 import { buildChains } from './chains';
 import { isFortnightly, removeRepeats } from './rhythm';
 import {
+  MAX_UNNAMED_PRICE_CHANGE,
   NEAR_AMOUNT_TOLERANCE,
   excludeSeries,
   getFirstItem,
   getLastItem,
   splitCharges,
   type Charges,
-  type LedgerContext,
   type Series,
 } from './series';
 import { isReadableName } from './wording';
@@ -33,21 +33,16 @@ function isTooDense(charges: Charges, cadence: Cadence): boolean {
   return charges.length > MAX_CHARGES_PER_PERIOD * (spanDays / PERIOD_DAYS[cadence].mean + 1);
 }
 
-/** Counts the charges that are no double of the one before, and were not returned. */
-function countDistinctCharges(charges: Charges, ledger: LedgerContext): number {
-  const keptCharges = charges.filter((charge) => !ledger.returnedCharges.has(charge));
-  return Math.max(removeRepeats(keptCharges, 'weekly').length, keptCharges.length - 1);
+/** Counts `charges` as if one double charge among them had not happened. */
+function countWithoutDouble(charges: Charges): number {
+  return Math.max(removeRepeats(charges, 'weekly').length, charges.length - 1);
 }
 
 /**
  * Returns the chains in `lookAlikes` if a few of them explain nearly all of its charges. A habit
  * also forms chains, but too many, and leaves charges between them.
  */
-function findDominantChains(
-  lookAlikes: Charges,
-  amountTolerance: number,
-  ledger: LedgerContext,
-): Series[] {
+function findDominantChains(lookAlikes: Charges, amountTolerance: number): Series[] {
   if (lookAlikes.length < 2 || isFortnightly(lookAlikes)) return [];
   const isDebitOrder = getLastItem(lookAlikes).wording.kind === 'debitOrder';
   const maxPlanCount = amountTolerance === ANY_AMOUNT_TOLERANCE ? 1 : MAX_PLANS_PER_PRICE;
@@ -59,7 +54,7 @@ function findDominantChains(
       .slice(0, isDebitOrder ? MAX_DEBIT_ORDERS_PER_PRICE : maxPlanCount);
     if (chains.length === 0) continue;
     const chainedCount = sumBy(chains, (chain) => chain.charges.length);
-    const outlierCount = countDistinctCharges(lookAlikes, ledger) - chainedCount;
+    const outlierCount = countWithoutDouble(lookAlikes) - chainedCount;
     const linkCount = getFirstItem(chains).charges.length - 1;
     if (outlierCount * LINKS_PER_TOLERATED_OUTLIER <= linkCount) return chains;
   }
@@ -86,12 +81,18 @@ interface SearchPass {
   split: (charges: Charges) => Charges[];
 }
 
-const hasName = (charges: Charges): boolean => isReadableName(getFirstItem(charges).normalizedKey);
+function hasName(charges: Charges): boolean {
+  return isReadableName(getFirstItem(charges).normalizedKey);
+}
 
 /** From the most specific evidence to the least. */
 const SEARCH_PASSES: readonly SearchPass[] = [
   { amountTolerance: 0, split: (charges) => splitCharges(charges, (charge) => charge.amountCents) },
   { amountTolerance: NEAR_AMOUNT_TOLERANCE, split: splitIntoPriceBands },
+  {
+    amountTolerance: MAX_UNNAMED_PRICE_CHANGE,
+    split: (charges) => (hasName(charges) ? [] : [charges]),
+  },
   { amountTolerance: ANY_AMOUNT_TOLERANCE, split: (charges) => [charges].filter(hasName) },
   {
     amountTolerance: ANY_AMOUNT_TOLERANCE,
@@ -100,17 +101,17 @@ const SEARCH_PASSES: readonly SearchPass[] = [
 ];
 
 /** Returns the one series that all of `charges` form, at any amounts. */
-function findSoleSeries(charges: Charges, ledger: LedgerContext): Series | undefined {
+function findSoleSeries(charges: Charges, ledgerEndDayNumber: number): Series | undefined {
   if (charges.length < 2 || !hasName(charges)) return undefined;
-  if (removeRepeats(charges, 'weekly').length < charges.length) return undefined;
-  return findDominantChains(charges, ANY_AMOUNT_TOLERANCE, ledger).find(
-    (chain) => chain.charges.length === charges.length && hasEnoughEvidence(chain, 0, ledger),
+  return findDominantChains(charges, ANY_AMOUNT_TOLERANCE).find(
+    (chain) =>
+      chain.charges.length === charges.length && hasEnoughEvidence(chain, [], ledgerEndDayNumber),
   );
 }
 
 /** Finds the series among one merchant's `charges` from their dates and amounts alone. */
-export function findChainedSeries(charges: Charges, ledger: LedgerContext): Series[] {
-  const soleSeries = findSoleSeries(charges, ledger);
+export function findChainedSeries(charges: Charges, ledgerEndDayNumber: number): Series[] {
+  const soleSeries = findSoleSeries(charges, ledgerEndDayNumber);
   if (soleSeries) return [soleSeries];
 
   const seriesList: Series[] = [];
@@ -118,12 +119,14 @@ export function findChainedSeries(charges: Charges, ledger: LedgerContext): Seri
   for (const { amountTolerance, split } of SEARCH_PASSES) {
     if (remainingCharges.length < 2) break;
     const chains = split(remainingCharges).flatMap((lookAlikes) =>
-      findDominantChains(lookAlikes, amountTolerance, ledger),
+      findDominantChains(lookAlikes, amountTolerance),
     );
-    const purchaseCount = remainingCharges.length - sumBy(chains, (chain) => chain.charges.length);
-    const accepted = chains.filter((chain) => hasEnoughEvidence(chain, purchaseCount, ledger));
-    seriesList.push(...accepted);
-    remainingCharges = excludeSeries(remainingCharges, accepted);
+    const purchases = excludeSeries(remainingCharges, chains);
+    const acceptedChains = chains.filter((chain) =>
+      hasEnoughEvidence(chain, purchases, ledgerEndDayNumber),
+    );
+    seriesList.push(...acceptedChains);
+    remainingCharges = excludeSeries(remainingCharges, acceptedChains);
   }
   return seriesList;
 }

@@ -1,6 +1,6 @@
 import { toDayNumber, type CalendarDate } from '../calendarDate';
 import { mapInChunks, type ProgressReporter } from '../chunks';
-import { parseDescriptionToken } from './descriptionTokens';
+import { parseDescriptionToken, splitDescription } from './descriptionTokens';
 import { memoize } from './memoize';
 import { parseWording, type TransactionKind, type Wording } from './wording';
 
@@ -52,10 +52,9 @@ function createClassifier(): (transaction: LedgerTransaction) => ClassifiedTrans
   const getDayNumber = memoize(toDayNumber);
 
   return ({ id, date, description, amountCents }) => {
-    // A leading "#" marks a bank fee, unless it introduces a number.
-    const templates = description[0] === '#' && /^#\D/.test(description) ? ['FEE'] : [];
+    const templates: string[] = [];
     const rawCodes: string[] = [];
-    for (const text of description.toUpperCase().split(' ')) {
+    for (const text of splitDescription(description)) {
       if (text === '') continue;
       const token = getToken(text);
       templates.push(token.template);

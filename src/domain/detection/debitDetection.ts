@@ -1,11 +1,11 @@
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import type { Cadence, DebitKind, DebitPattern } from '../debit';
 import { inferSchedule } from '../schedule/scheduleInference';
 import type { ClassifiedTransaction } from './classification';
 import { createMerchantName } from './merchantName';
 import { findMerchantSeries } from './merchantSeries';
 import { readsAsDebitOrder, selectReference } from './references';
-import { findReturnedCharges } from './returnedCharges';
+import { findRetries, findReturnedCharges } from './returnedCharges';
 import { removeRepeats } from './rhythm';
 import {
   compareTransactions,
@@ -14,7 +14,6 @@ import {
   getLastItem,
   splitCharges,
   type Charges,
-  type LedgerContext,
 } from './series';
 import { findUnscheduledDebits } from './unscheduledDebits';
 
@@ -59,7 +58,7 @@ function inferTiming(charges: Charges, cadence: Cadence | null): Timing {
 function describeDebit(
   charges: Charges,
   cadence: Cadence | null,
-  { returnedCharges }: LedgerContext,
+  returnedCharges: ReadonlySet<ClassifiedTransaction>,
 ): DetectedDebit {
   const lastCharge = getLastItem(charges);
   const paidCharges = charges.filter((charge) => !returnedCharges.has(charge));
@@ -82,6 +81,36 @@ function describeDebit(
   };
 }
 
+function detectMerchantDebits(
+  charges: Charges,
+  returnedCharges: ReadonlySet<ClassifiedTransaction>,
+  ledgerEndDayNumber: number,
+): DetectedDebit[] {
+  // A re-presented charge is off the rhythm, so it sits out the search and follows its original.
+  const originalByRetry = findRetries(charges, returnedCharges);
+  const retriesByOriginal = groupBy([...originalByRetry.keys()], (retry) =>
+    originalByRetry.get(retry),
+  );
+  const addRetries = (group: Charges): Charges =>
+    originalByRetry.size === 0
+      ? group
+      : [...group, ...group.flatMap((charge) => retriesByOriginal.get(charge) ?? [])].sort(
+          compareTransactions,
+        );
+
+  const firstAttempts = charges.filter((charge) => !originalByRetry.has(charge));
+  const seriesList = findMerchantSeries(firstAttempts, ledgerEndDayNumber);
+  const looseCharges = excludeSeries(firstAttempts, seriesList);
+  return [
+    ...seriesList.map((series) =>
+      describeDebit(addRetries(series.charges), series.cadence, returnedCharges),
+    ),
+    ...findUnscheduledDebits(looseCharges, ledgerEndDayNumber).map((group) =>
+      describeDebit(addRetries(group), null, returnedCharges),
+    ),
+  ];
+}
+
 /**
  * Finds the recurring, irregular and seen-once debits in a whole ledger, credits included. The
  * result depends only on the dates, descriptions and amounts of `transactions`.
@@ -89,16 +118,9 @@ function describeDebit(
 export function detectDebits(transactions: readonly ClassifiedTransaction[]): DetectedDebit[] {
   if (transactions.length === 0) return [];
   const orderedTransactions = [...transactions].sort(compareTransactions);
-  const ledger: LedgerContext = {
-    lastDayNumber: getLastItem(orderedTransactions).dayNumber,
-    returnedCharges: findReturnedCharges(orderedTransactions),
-  };
-  return splitCharges(orderedTransactions.filter(canBeDebit), getMerchantKey).flatMap((charges) => {
-    const seriesList = findMerchantSeries(charges, ledger);
-    const unscheduledDebits = findUnscheduledDebits(excludeSeries(charges, seriesList), ledger);
-    return [
-      ...seriesList.map((series) => describeDebit(series.charges, series.cadence, ledger)),
-      ...unscheduledDebits.map((group) => describeDebit(group, null, ledger)),
-    ];
-  });
+  const returnedCharges = findReturnedCharges(orderedTransactions);
+  const ledgerEndDayNumber = getLastItem(orderedTransactions).dayNumber;
+  return splitCharges(orderedTransactions.filter(canBeDebit), getMerchantKey).flatMap((charges) =>
+    detectMerchantDebits(charges, returnedCharges, ledgerEndDayNumber),
+  );
 }

@@ -71,3 +71,13 @@ export function parseDescriptionToken(token: string): DescriptionToken {
   if (NAME_WITH_DIGITS_PATTERN.test(text)) return { template: extractWords(text), codes: [] };
   return parseCodeToken(text);
 }
+
+/** Splits `description` into upper-case tokens, some of which may be empty. */
+export function splitDescription(description: string): string[] {
+  let text = description.toUpperCase();
+  // A leading "#" marks a bank fee, unless it introduces a number.
+  if (text[0] === '#') text = text.replace(/^#(?=\D)/, 'FEE ');
+  // A name does not end in OF, so the letters of "CITY OF CT5029" are no prefix of the code.
+  if (text.includes(' OF ')) text = text.replace(/ OF [A-Z]+(?=\d{4})/, '$& ');
+  return text.split(' ');
+}

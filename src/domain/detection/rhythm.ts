@@ -2,13 +2,7 @@ import { CADENCES, type Cadence } from '../debit';
 import { getMonthIndex } from '../schedule/dayNumbers';
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
-import {
-  getFirstItem,
-  getLastItem,
-  mapAdjacentPairs,
-  type Charges,
-  type LedgerContext,
-} from './series';
+import { getFirstItem, getLastItem, mapAdjacentPairs, type Charges } from './series';
 
 /** A charge at most this long after the first of its period repeats that charge. */
 export const MAX_REPEAT_DAYS: Record<Cadence, number> = { weekly: 2, monthly: 14, annual: 25 };
@@ -75,11 +69,11 @@ function isPairInConsecutiveMonths(charges: Charges): boolean {
   );
 }
 
-function fitsCadence(charges: Charges, cadence: Cadence, ledger: LedgerContext): boolean {
+function fitsCadence(charges: Charges, cadence: Cadence): boolean {
   const firstCharges = removeRepeats(charges, cadence);
   if (firstCharges.length < 2) return false;
-  const returnedCount = charges.filter((charge) => ledger.returnedCharges.has(charge)).length;
-  const repeatCount = charges.length - firstCharges.length - returnedCount;
+
+  const repeatCount = charges.length - firstCharges.length;
   if (repeatCount > Math.max(1, firstCharges.length / PERIODS_PER_TOLERATED_REPEAT)) return false;
   const intervals = listIntervals(firstCharges);
   return countRegularIntervals(intervals, cadence) * 2 >= intervals.length;
@@ -89,13 +83,9 @@ function fitsCadence(charges: Charges, cadence: Cadence, ledger: LedgerContext):
  * Returns the cadence of `charges` as a whole, given that they come from one collector. Up to
  * half of the intervals may be odd, and a few periods may hold a second charge.
  */
-export function findContractCadence(
-  charges: Charges,
-  hasStableReference: boolean,
-  ledger: LedgerContext,
-): Cadence | null {
+export function findContractCadence(charges: Charges, hasStableReference: boolean): Cadence | null {
   if (charges.length < 2 || isFortnightly(charges)) return null;
-  const cadence = CADENCES.find((candidate) => fitsCadence(charges, candidate, ledger));
+  const cadence = CADENCES.find((candidate) => fitsCadence(charges, candidate));
   if (cadence) return cadence;
   const isMonthlyPair =
     hasStableReference &&

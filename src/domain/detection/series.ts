@@ -10,14 +10,12 @@ export interface Series {
   charges: Charges;
 }
 
-/** The facts about the whole ledger that the search for one merchant's series needs. */
-export interface LedgerContext {
-  lastDayNumber: number;
-  returnedCharges: ReadonlySet<ClassifiedTransaction>;
-}
-
 /** The relative difference that an exchange rate causes between two charges. */
 export const NEAR_AMOUNT_TOLERANCE = 0.06;
+/** The largest relative difference that counts as a new price of the same debit. */
+export const MAX_PRICE_CHANGE = 0.35;
+/** The same without a merchant name, where the amount is most of what tells debits apart. */
+export const MAX_UNNAMED_PRICE_CHANGE = 0.2;
 
 /** Orders by date, outflows first. `id` separates only rows that are interchangeable. */
 export function compareTransactions(

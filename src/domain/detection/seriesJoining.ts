@@ -3,19 +3,17 @@ import type { ClassifiedTransaction } from './classification';
 import { readsAsDebitOrder } from './references';
 import { MAX_REPEAT_DAYS, countPeriods } from './rhythm';
 import {
-  NEAR_AMOUNT_TOLERANCE,
+  MAX_PRICE_CHANGE,
+  MAX_UNNAMED_PRICE_CHANGE,
   compareTransactions,
   getAmountDifference,
   getFirstItem,
   getLastItem,
   type Charges,
-  type LedgerContext,
   type Series,
 } from './series';
 import { isReadableName } from './wording';
 
-/** The largest `getAmountDifference` that counts as a new price of the same debit. */
-const MAX_PRICE_CHANGE = 0.35;
 /** A series continues at a new price after at most one missed period. */
 const MAX_JOIN_PERIODS = 2;
 /** A card can be billed twice by mistake, but a later charge at its price is a purchase. */
@@ -41,7 +39,9 @@ function isSameContract(
     // A renumbered contract keeps its name and its exact amount.
     if (!candidate.codes.includes(reference)) return hasName && difference === 0;
   }
-  return difference <= (hasName ? amountTolerance : NEAR_AMOUNT_TOLERANCE);
+  return (
+    difference <= (hasName ? amountTolerance : Math.min(amountTolerance, MAX_UNNAMED_PRICE_CHANGE))
+  );
 }
 
 function isContinuation(earlier: Series, later: Series, references: StableReferences): boolean {
@@ -98,13 +98,12 @@ function findNearestCharge(charges: Charges, dayNumber: number): ClassifiedTrans
   return charges[lowIndex] as ClassifiedTransaction;
 }
 
-/** Returns whether `charge` is a double, a re-presentation or an odd period of `series`. */
+/** Returns whether `charge` is a double or an odd period of `series`. */
 function belongsToSeries(
   charge: ClassifiedTransaction,
   { charges, cadence }: Series,
   amountTolerance: number,
   references: StableReferences,
-  ledger: LedgerContext,
 ): boolean {
   const member = findNearestCharge(charges, charge.dayNumber);
   const distanceDays = Math.abs(charge.dayNumber - member.dayNumber);
@@ -114,11 +113,11 @@ function belongsToSeries(
   const reference = references.get(member);
   const isOtherContract = reference !== undefined && !charge.codes.includes(reference);
   if (isOtherContract || charge.amountCents !== member.amountCents) return false;
-  const isCollected = readsAsDebitOrder(charge) || ledger.returnedCharges.has(member);
+
   const isDouble = distanceDays <= MAX_CARD_DOUBLE_DAYS;
   const isOffSchedule =
     distanceDays <= PERIOD_DAYS[cadence].max * MAX_JOIN_PERIODS &&
-    (isCollected || distanceDays > MAX_REPEAT_DAYS[cadence]);
+    (readsAsDebitOrder(charge) || distanceDays > MAX_REPEAT_DAYS[cadence]);
   return isDouble || isOffSchedule;
 }
 
@@ -130,7 +129,6 @@ export function completeSeries(
   seriesList: readonly Series[],
   looseCharges: Charges,
   references: StableReferences,
-  ledger: LedgerContext,
 ): readonly Series[] {
   if (seriesList.length === 0 || seriesList.length > MAX_SERIES_COUNT) return seriesList;
   const remainingCharges = new Set(looseCharges);
@@ -138,7 +136,7 @@ export function completeSeries(
     const isBusy = looseCharges.length > series.charges.length * MAX_PURCHASES_PER_CHARGE;
     const amountTolerance = isBusy ? 0 : MAX_PRICE_CHANGE;
     const addedCharges = [...remainingCharges].filter((charge) =>
-      belongsToSeries(charge, series, amountTolerance, references, ledger),
+      belongsToSeries(charge, series, amountTolerance, references),
     );
     addedCharges.forEach((charge) => remainingCharges.delete(charge));
     return addCharges(series, addedCharges);

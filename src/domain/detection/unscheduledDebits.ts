@@ -1,16 +1,16 @@
-import { REVERSAL_WINDOW_DAYS } from '../schedule/reversalWindow';
+import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
 import type { ClassifiedTransaction } from './classification';
 import { findStableReferences, readsAsDebitOrder } from './references';
-import { getLastItem, splitCharges, type Charges, type LedgerContext } from './series';
+import { getLastItem, splitCharges, type Charges } from './series';
 import { isReadableName } from './wording';
 
 /** More recent amounts than this, without a type word, are purchases that carry a till number. */
 const MAX_UNTYPED_AMOUNT_COUNT = 3;
 
-function isListed(charges: Charges, ledger: LedgerContext): boolean {
+function isListed(charges: Charges, ledgerEndDayNumber: number): boolean {
   if (charges.some((charge) => charge.wording.hasRiskWord)) return true;
   const recentCharges = charges.filter(
-    (charge) => ledger.lastDayNumber - charge.dayNumber <= REVERSAL_WINDOW_DAYS,
+    (charge) => ledgerEndDayNumber - charge.dayNumber <= DISPUTE_WINDOW_DAYS,
   );
   if (recentCharges.length === 0) return false;
   const amountCount = new Set(recentCharges.map((charge) => charge.amountCents)).size;
@@ -19,7 +19,10 @@ function isListed(charges: Charges, ledger: LedgerContext): boolean {
 }
 
 /** Groups those of one merchant's `looseCharges` that are listed as seen once or irregular. */
-export function findUnscheduledDebits(looseCharges: Charges, ledger: LedgerContext): Charges[] {
+export function findUnscheduledDebits(
+  looseCharges: Charges,
+  ledgerEndDayNumber: number,
+): Charges[] {
   const collections = looseCharges.filter(
     (charge) => charge.wording.hasRiskWord || readsAsDebitOrder(charge),
   );
@@ -28,5 +31,7 @@ export function findUnscheduledDebits(looseCharges: Charges, ledger: LedgerConte
     const fallbackKey = isReadableName(charge.normalizedKey) ? '' : charge.amountCents;
     return `${charge.normalizedKey}|${references.get(charge) ?? fallbackKey}`;
   };
-  return splitCharges(collections, getGroupKey).filter((group) => isListed(group, ledger));
+  return splitCharges(collections, getGroupKey).filter((group) =>
+    isListed(group, ledgerEndDayNumber),
+  );
 }

@@ -5,7 +5,7 @@ import { getLastItem } from '../detection/series';
 import { formatRand } from '../money';
 import { hasSeriesStopped } from '../schedule/expectedDates';
 import { PERIOD_DAYS, findChargedPeriodIndex, getSchedule } from '../schedule/periods';
-import { REVERSAL_WINDOW_DAYS } from '../schedule/reversalWindow';
+import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
 import type { FlagInput, FlagRule } from './flagRule';
 import { evaluateDrift } from './riskFlagRules';
 import type { FlagFinding } from './types';
@@ -21,7 +21,7 @@ function listRecentCharges(
   charges: readonly Charge[],
   { statementPeriod }: FlagInput,
 ): ChargeWithHistory[] {
-  const firstDate = addCalendarDays(statementPeriod.lastDate, -REVERSAL_WINDOW_DAYS);
+  const firstDate = addCalendarDays(statementPeriod.lastDate, -DISPUTE_WINDOW_DAYS);
   const recentCharges: ChargeWithHistory[] = [];
   for (let index = charges.length - 1; index >= 0; index -= 1) {
     const charge = charges[index];

@@ -1,4 +1,5 @@
 import { countDaysBetween, toDayNumber } from '../calendarDate';
+import { formatCount } from '../countFormat';
 import { formatDayMonth, formatDayMonthYear } from '../dateFormat';
 import { findKnownMerchantName } from '../detection/knownMerchants';
 import { getFirstItem, getLastItem } from '../detection/series';
@@ -17,10 +18,6 @@ const SHORT_CODE_PATTERN = /(?:^|[\s(:])([34]\d{4})(?=$|[\s)])/;
 
 /** For a flag about the collector itself, whose dismissal no later or earlier charge undoes. */
 const PERMANENT_EVIDENCE_KEY = 'collector';
-
-function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}
 
 function evaluateNaedo({ charges }: FlagInput): FlagFinding | null {
   const naedoCharges = charges.filter(({ description }) =>
@@ -80,7 +77,7 @@ function evaluatePostPaydayFirst(input: FlagInput): FlagFinding | null {
   const { date, amountCents } = getFirstItem(input.charges);
   const dayCount = countDaysSincePayday(date, input.paydayDay);
   if (dayCount > MAX_DAYS_AFTER_PAYDAY) return null;
-  const timing = dayCount === 0 ? 'your payday' : `${formatDayCount(dayCount)} after payday`;
+  const timing = dayCount === 0 ? 'your payday' : `${formatCount(dayCount, 'day')} after payday`;
   const mayBeOlder = countDaysBetween(input.statementPeriod.firstDate, date) < FIRST_MONTH_DAYS;
   return {
     type: 'postPaydayFirst',

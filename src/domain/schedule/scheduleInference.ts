@@ -19,7 +19,7 @@ const EARLY_DECEMBER = { firstDay: 8, lastDay: 24, weight: 0.5 };
 const COST_PER_DAY_OFF = 0.25;
 const SHIFTED_CHARGE_COST = 0.001;
 const UNCOMMON_DUE_DAY_COST = 0.02;
-const COMMON_DUE_DAYS = [1, 15, 25, LAST_DAY_OF_MONTH];
+const COMMON_DUE_DAY_COSTS: Record<number, number> = { 1: 0, 25: 0, 15: 0.01, 31: 0.01 };
 const SHIFT_RULE_COSTS: Record<ShiftRule, number> = {
   nextBusinessDay: 0,
   previousBusinessDay: 0.05,
@@ -78,8 +78,10 @@ function calculateCost(
   charges: readonly WeightedCharge[],
   costLimit: number,
 ): number {
-  const isUncommon = schedule.cadence === 'monthly' && !COMMON_DUE_DAYS.includes(schedule.dueDay);
-  let cost = SHIFT_RULE_COSTS[schedule.shiftRule] + (isUncommon ? UNCOMMON_DUE_DAY_COST : 0);
+  let cost = SHIFT_RULE_COSTS[schedule.shiftRule];
+  if (schedule.cadence === 'monthly') {
+    cost += COMMON_DUE_DAY_COSTS[schedule.dueDay] ?? UNCOMMON_DUE_DAY_COST;
+  }
   for (const { dayNumber, weight } of charges) {
     if (cost >= costLimit) break;
     const dueDayNumber = getDueDayNumber(schedule, findNearestPeriodIndex(schedule, dayNumber));
