@@ -22,7 +22,7 @@ const VARYING_VALUE_PATTERN = new RegExp(
 /** The bank's own serial number for one collection, as in "Debit Order (4560094986): Name". */
 const SERIAL_NUMBER_PATTERN = /^\(\d+\):$/;
 /** A name such as NEWS24 or 1LIFE. */
-const NAME_WITH_DIGITS_PATTERN = /^(?:\D{3,}\d{1,3}(?:\.\D+)?|\d\D{3,})$/;
+const NAME_WITH_DIGITS_PATTERN = /^(?:\D{3,}\d{1,3}(?:\D{3,})?|\d\D{3,})$/;
 const CODE_PATTERN = /[A-Z]{0,2}\d{4,}/g;
 const MIN_MIXED_CODE_LENGTH = 6;
 /** Fewer letters before a number are the prefix of a code, as in OT10000000. */

@@ -65,7 +65,7 @@ const NAMES_BY_PREFIX: Readonly<Record<string, string>> = {
   DROPBOX: 'Dropbox',
   GITHUB: 'GitHub',
   GOOGLEONE: 'Google One',
-  GOOGLEYOUTUBE: 'YouTube',
+  GOOGLEYOUT: 'YouTube',
   LINKEDIN: 'LinkedIn',
   MICROSOFT: 'Microsoft',
   NETFLIX: 'Netflix',

@@ -9,8 +9,8 @@ const LOWER_CASE_WORDS = ['OF', 'AND', 'FOR', 'THE', 'VAN', 'DER', 'EN'];
 /** Words without a vowel, and initialisms that have one. */
 const INITIALISM_PATTERN = /^(?:[B-DF-HJ-NP-TV-XZ]{2,4}|SA|AA|ADT|ABC|HOA|SARS|ABSA)$/;
 const TITLE_PATTERN = /^(?:MRS?|MS|DR|ST)$/;
-/** A web domain or a company suffix, with whatever follows it, or a trailing country code. */
-const NAME_SUFFIX_PATTERN = /\.(?:COM|CO|NET|ORG|IO).*$| (?:PTY|LTD|INC|LLC)\b.*$| ZAF?$/;
+/** A web domain or a company suffix, with whatever follows it. */
+const NAME_SUFFIX_PATTERN = /\.(?:COM|CO|NET|ORG|IO).*$| (?:PTY|LTD|INC|LLC)\b.*$/;
 
 function capitalizeWord(word: string, index: number): string {
   if (index > 0 && LOWER_CASE_WORDS.includes(word)) return word.toLowerCase();

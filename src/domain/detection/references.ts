@@ -52,3 +52,8 @@ export function readsAsDebitOrder({ wording, codes }: ClassifiedTransaction): bo
     codes.some((code) => code.length >= MIN_CONTRACT_REFERENCE_LENGTH)
   );
 }
+
+/** Returns whether a collector or the bank takes `charge`, rather than the user spending it. */
+export function isCollection(charge: ClassifiedTransaction): boolean {
+  return charge.wording.kind === 'accountFee' || readsAsDebitOrder(charge);
+}

@@ -7,6 +7,9 @@ import { getFirstItem, getLastItem, mapAdjacentPairs, type Charges } from './ser
 /** A charge at most this long after the first of its period repeats that charge. */
 export const MAX_REPEAT_DAYS: Record<Cadence, number> = { weekly: 2, monthly: 14, annual: 25 };
 
+/** A card can be billed twice by mistake, but a later charge at its price is a purchase. */
+export const MAX_DOUBLE_CHARGE_DAYS = 3;
+
 const FORTNIGHT_DAYS = { min: 13, max: 15 };
 const MIN_FORTNIGHTLY_SHARE = 0.75;
 /** The interval that follows an early December run. */
@@ -21,7 +24,7 @@ export function countPeriods(intervalDays: number, cadence: Cadence): number {
   return lastPeriodDays >= min && lastPeriodDays <= max ? periodCount : 0;
 }
 
-function listIntervals(charges: Charges): number[] {
+export function listIntervals(charges: Charges): number[] {
   return mapAdjacentPairs(charges, (earlier, later) => later.dayNumber - earlier.dayNumber);
 }
 
@@ -46,24 +49,33 @@ export function removeRepeats(charges: Charges, cadence: Cadence): Charges {
   return firstCharges;
 }
 
-/** Counts intervals of one period, and the two intervals around one early or late charge. */
+/** Returns whether `intervals[index]` and a neighbour surround one early or late charge. */
+export function isAroundDisplacedCharge(
+  intervals: readonly number[],
+  index: number,
+  cadence: Cadence,
+): boolean {
+  return [intervals[index - 1], intervals[index + 1]].some(
+    (adjacentDays) =>
+      adjacentDays !== undefined &&
+      countPeriods((intervals[index] ?? 0) + adjacentDays, cadence) === 2,
+  );
+}
+
 function countRegularIntervals(intervals: readonly number[], cadence: Cadence): number {
-  const isOnePeriod = (days: number): boolean => countPeriods(days, cadence) === 1;
-  const spansTwoPeriods = (days: number, adjacentDays: number | undefined): boolean =>
-    adjacentDays !== undefined && countPeriods(days + adjacentDays, cadence) === 2;
   return intervals.filter(
     (days, index) =>
-      isOnePeriod(days) ||
-      spansTwoPeriods(days, intervals[index - 1]) ||
-      spansTwoPeriods(days, intervals[index + 1]),
+      countPeriods(days, cadence) === 1 || isAroundDisplacedCharge(intervals, index, cadence),
   ).length;
 }
 
 function isPairInConsecutiveMonths(charges: Charges): boolean {
-  const firstDayNumber = getFirstItem(charges).dayNumber;
-  const lastDayNumber = getLastItem(charges).dayNumber;
+  const firstCharges = removeRepeats(charges, 'monthly');
+  const firstDayNumber = getFirstItem(firstCharges).dayNumber;
+  const lastDayNumber = getLastItem(firstCharges).dayNumber;
   return (
-    charges.length === 2 &&
+    firstCharges.length === 2 &&
+    charges.length <= firstCharges.length + 1 &&
     getMonthIndex(lastDayNumber) - getMonthIndex(firstDayNumber) === 1 &&
     lastDayNumber - firstDayNumber <= MAX_CONSECUTIVE_MONTH_DAYS
   );
@@ -80,16 +92,13 @@ function fitsCadence(charges: Charges, cadence: Cadence): boolean {
 }
 
 /**
- * Returns the cadence of `charges` as a whole, given that they come from one collector. Up to
- * half of the intervals may be odd, and a few periods may hold a second charge.
+ * Returns the cadence of `charges` as a whole. Up to half of the intervals may be odd, and a few
+ * periods may hold a second charge. With `isOneContract`, two consecutive months are enough.
  */
-export function findContractCadence(charges: Charges, hasStableReference: boolean): Cadence | null {
-  if (charges.length < 2 || isFortnightly(charges)) return null;
-  const cadence = CADENCES.find((candidate) => fitsCadence(charges, candidate));
-  if (cadence) return cadence;
-  const isMonthlyPair =
-    hasStableReference &&
-    charges.length <= 3 &&
-    isPairInConsecutiveMonths(removeRepeats(charges, 'monthly'));
-  return isMonthlyPair ? 'monthly' : null;
+export function findCadence(charges: Charges, isOneContract: boolean): Cadence | null {
+  if (charges.length < 2) return null;
+  const cadence =
+    CADENCES.find((candidate) => fitsCadence(charges, candidate)) ??
+    (isOneContract && isPairInConsecutiveMonths(charges) ? 'monthly' : null);
+  return cadence && !isFortnightly(charges) ? cadence : null;
 }

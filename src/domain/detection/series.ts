@@ -49,9 +49,9 @@ export function getLastItem<Item>(items: readonly Item[]): Item {
 /** Maps each item and its successor to a result. */
 export function mapAdjacentPairs<Item, Result>(
   items: readonly Item[],
-  mapPair: (earlier: Item, later: Item) => Result,
+  mapPair: (earlier: Item, later: Item, earlierIndex: number) => Result,
 ): Result[] {
-  return items.slice(1).map((later, index) => mapPair(items[index] as Item, later));
+  return items.slice(1).map((later, index) => mapPair(items[index] as Item, later, index));
 }
 
 export function splitCharges<Key>(
@@ -66,4 +66,19 @@ export function excludeSeries(charges: Charges, seriesList: readonly Series[]): 
   if (seriesList.length === 0) return charges;
   const claimedCharges = new Set(seriesList.flatMap((series) => series.charges));
   return charges.filter((charge) => !claimedCharges.has(charge));
+}
+
+/** Returns the index of the charge nearest to `dayNumber`, by binary search. */
+export function findNearestIndex(charges: Charges, dayNumber: number): number {
+  const getDayNumber = (index: number): number => charges[index]?.dayNumber ?? dayNumber;
+  let lowIndex = 0;
+  let highIndex = charges.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const isNearerToLater =
+      dayNumber - getDayNumber(middleIndex) >= getDayNumber(middleIndex + 1) - dayNumber;
+    if (isNearerToLater) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
 }

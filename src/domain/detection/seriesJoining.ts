@@ -1,11 +1,13 @@
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
-import { readsAsDebitOrder } from './references';
-import { MAX_REPEAT_DAYS, countPeriods } from './rhythm';
+import { isCollection } from './references';
+import { MAX_DOUBLE_CHARGE_DAYS, MAX_REPEAT_DAYS, countPeriods } from './rhythm';
 import {
   MAX_PRICE_CHANGE,
   MAX_UNNAMED_PRICE_CHANGE,
+  NEAR_AMOUNT_TOLERANCE,
   compareTransactions,
+  findNearestIndex,
   getAmountDifference,
   getFirstItem,
   getLastItem,
@@ -16,12 +18,11 @@ import { isReadableName } from './wording';
 
 /** A series continues at a new price after at most one missed period. */
 const MAX_JOIN_PERIODS = 2;
-/** A card can be billed twice by mistake, but a later charge at its price is a purchase. */
-const MAX_CARD_DOUBLE_DAYS = 3;
 /** Among more unrelated charges per series charge, one fits a new price by chance. */
 const MAX_PURCHASES_PER_CHARGE = 2;
 /** Bounds the search, which compares every series with every other and with each loose charge. */
 const MAX_SERIES_COUNT = 50;
+const MAX_ABSORBED_COUNT = 50;
 
 type StableReferences = ReadonlyMap<ClassifiedTransaction, string>;
 
@@ -44,20 +45,28 @@ function isSameContract(
   );
 }
 
+function findNearestCharge(charges: Charges, dayNumber: number): ClassifiedTransaction {
+  return charges[findNearestIndex(charges, dayNumber)] as ClassifiedTransaction;
+}
+
+/** Returns whether `later` follows `earlier`, or fills its gaps, as the same debit. */
 function isContinuation(earlier: Series, later: Series, references: StableReferences): boolean {
-  const lastCharge = getLastItem(earlier.charges);
+  const { cadence } = earlier;
+  if (later.cadence !== cadence) return false;
+  const getDistanceDays = ({ dayNumber }: ClassifiedTransaction): number =>
+    Math.abs(dayNumber - findNearestCharge(earlier.charges, dayNumber).dayNumber);
+  const sharesPeriod = (charge: ClassifiedTransaction): boolean =>
+    getDistanceDays(charge) <= PERIOD_DAYS[cadence].mean / 2 + 1;
+  if (later.charges.some(sharesPeriod)) return false;
+
   const firstCharge = getFirstItem(later.charges);
-  const intervalDays = firstCharge.dayNumber - lastCharge.dayNumber;
-  if (earlier.cadence !== later.cadence || intervalDays <= 0) return false;
-  const periodCount = countPeriods(intervalDays, earlier.cadence);
-  if (periodCount >= 1 && periodCount <= MAX_JOIN_PERIODS) {
-    return isSameContract(lastCharge, firstCharge, references, MAX_PRICE_CHANGE);
-  }
+  const member = findNearestCharge(earlier.charges, firstCharge.dayNumber);
+  const periodCount = countPeriods(getDistanceDays(firstCharge), cadence);
+  const isInRhythm = periodCount >= 1 && periodCount <= MAX_JOIN_PERIODS;
   // After a pause or a new billing day, only the full name shows that it is the same debit.
   return (
-    intervalDays > MAX_REPEAT_DAYS[earlier.cadence] &&
-    lastCharge.normalizedKey === firstCharge.normalizedKey &&
-    isSameContract(lastCharge, firstCharge, references, MAX_PRICE_CHANGE)
+    (isInRhythm || member.normalizedKey === firstCharge.normalizedKey) &&
+    isSameContract(member, firstCharge, references, MAX_PRICE_CHANGE)
   );
 }
 
@@ -84,41 +93,55 @@ function joinContinuations(seriesList: readonly Series[], references: StableRefe
   return joinedList;
 }
 
-function findNearestCharge(charges: Charges, dayNumber: number): ClassifiedTransaction {
-  let lowIndex = 0;
-  let highIndex = charges.length - 1;
-  const getDayNumber = (index: number): number => charges[index]?.dayNumber ?? dayNumber;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const isNearerToLater =
-      dayNumber - getDayNumber(middleIndex) >= getDayNumber(middleIndex + 1) - dayNumber;
-    if (isNearerToLater) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return charges[lowIndex] as ClassifiedTransaction;
-}
-
 /** Returns whether `charge` is a double or an odd period of `series`. */
 function belongsToSeries(
   charge: ClassifiedTransaction,
   { charges, cadence }: Series,
-  amountTolerance: number,
+  isBusyMerchant: boolean,
   references: StableReferences,
 ): boolean {
   const member = findNearestCharge(charges, charge.dayNumber);
   const distanceDays = Math.abs(charge.dayNumber - member.dayNumber);
   const periodCount = countPeriods(distanceDays, cadence);
-  if (periodCount === 1) return isSameContract(member, charge, references, amountTolerance);
+  const isInRhythm = periodCount >= 1 && periodCount <= MAX_JOIN_PERIODS;
+  if (isInRhythm && isSameContract(member, charge, references, 0)) return true;
+  if (isInRhythm && !isBusyMerchant) {
+    const isNewPrice = periodCount === 1 && charge.normalizedKey === member.normalizedKey;
+    const tolerance = isNewPrice ? MAX_PRICE_CHANGE : NEAR_AMOUNT_TOLERANCE;
+    return isSameContract(member, charge, references, tolerance);
+  }
 
   const reference = references.get(member);
   const isOtherContract = reference !== undefined && !charge.codes.includes(reference);
   if (isOtherContract || charge.amountCents !== member.amountCents) return false;
-
-  const isDouble = distanceDays <= MAX_CARD_DOUBLE_DAYS;
+  const isDouble = distanceDays <= MAX_DOUBLE_CHARGE_DAYS;
   const isOffSchedule =
     distanceDays <= PERIOD_DAYS[cadence].max * MAX_JOIN_PERIODS &&
-    (readsAsDebitOrder(charge) || distanceDays > MAX_REPEAT_DAYS[cadence]);
+    (isCollection(charge) || distanceDays > MAX_REPEAT_DAYS[cadence]);
   return isDouble || isOffSchedule;
+}
+
+/** Moves the `looseCharges` that belong to `series` into it, the nearest amounts first. */
+function absorbCharges(
+  series: Series,
+  looseCharges: Set<ClassifiedTransaction>,
+  references: StableReferences,
+): Series {
+  const isBusyMerchant = looseCharges.size > series.charges.length * MAX_PURCHASES_PER_CHARGE;
+  const getDifference = ({ dayNumber, amountCents }: ClassifiedTransaction): number =>
+    getAmountDifference(findNearestCharge(series.charges, dayNumber).amountCents, amountCents);
+  const candidates = [...looseCharges]
+    .filter((charge) => belongsToSeries(charge, series, isBusyMerchant, references))
+    .sort((left, right) => getDifference(left) - getDifference(right))
+    .slice(0, MAX_ABSORBED_COUNT);
+  let extendedSeries = series;
+  for (const charge of candidates) {
+    // An earlier candidate may have taken this one's period.
+    if (!belongsToSeries(charge, extendedSeries, isBusyMerchant, references)) continue;
+    extendedSeries = addCharges(extendedSeries, [charge]);
+    looseCharges.delete(charge);
+  }
+  return extendedSeries;
 }
 
 /**
@@ -132,14 +155,8 @@ export function completeSeries(
 ): readonly Series[] {
   if (seriesList.length === 0 || seriesList.length > MAX_SERIES_COUNT) return seriesList;
   const remainingCharges = new Set(looseCharges);
-  const extendedList = joinContinuations(seriesList, references).map((series) => {
-    const isBusy = looseCharges.length > series.charges.length * MAX_PURCHASES_PER_CHARGE;
-    const amountTolerance = isBusy ? 0 : MAX_PRICE_CHANGE;
-    const addedCharges = [...remainingCharges].filter((charge) =>
-      belongsToSeries(charge, series, amountTolerance, references),
-    );
-    addedCharges.forEach((charge) => remainingCharges.delete(charge));
-    return addCharges(series, addedCharges);
-  });
+  const extendedList = joinContinuations(seriesList, references).map((series) =>
+    absorbCharges(series, remainingCharges, references),
+  );
   return joinContinuations(extendedList, references);
 }

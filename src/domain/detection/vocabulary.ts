@@ -99,5 +99,12 @@ export const SHOPPING_PATTERN = createPhrasePattern([
   'PHARMACY|APTEEK|BARBERS?|SALON|HARDWARE|CINEMAS?',
 ]);
 
-/** Card networks append the merchant's country, and some banks join it to the town. */
-export const CARD_COUNTRY_PATTERN = /ZAF?$/;
+const BILLING_TOWNS =
+  'CAPE TOWN|JOHANNESBURG|SANDTON|PRETORIA|CENTURION|MIDRAND|RANDBURG|DURBAN|STELLENBOSCH|' +
+  'LONDON|DUBLIN|CORK|AMSTERDAM|STOCKHOLM|LUXEMBOURG|SINGAPORE|SAN FRANCISCO|LOS GATOS|NEW YORK';
+
+/** Card networks append the merchant's town and country, which some banks join to the name. */
+export const CARD_LOCATION_PATTERN = new RegExp(`(?:${BILLING_TOWNS}) ?[A-Z]{2,3}$|ZAF?$`);
+
+/** The town that follows a card merchant's name. */
+export const CARD_TOWN_PATTERN = new RegExp(`(?: ?(?:${BILLING_TOWNS})(?: ?[A-Z]{2,3})?| ZAF?)$`);

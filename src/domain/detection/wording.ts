@@ -2,8 +2,9 @@ import { BOUNDARY, MONTH_NAMES } from './descriptionTokens';
 import {
   ACCOUNT_FEE_PATTERN,
   BUREAU_NAMES,
-  CARD_COUNTRY_PATTERN,
+  CARD_LOCATION_PATTERN,
   CARD_PATTERN,
+  CARD_TOWN_PATTERN,
   CASH_OR_PREPAID_PATTERN,
   DEBIT_ORDER_PATTERN,
   FEE_PATTERN,
@@ -53,7 +54,7 @@ function detectKind(template: string): TransactionKind {
   if (CASH_OR_PREPAID_PATTERN.test(template)) return 'cashOrPrepaid';
   if (CARD_PATTERN.test(template)) return 'card';
   if (OWN_PAYMENT_PATTERN.test(template)) return 'ownPayment';
-  return CARD_COUNTRY_PATTERN.test(template) ? 'card' : 'unstated';
+  return CARD_LOCATION_PATTERN.test(template) ? 'card' : 'unstated';
 }
 
 /** Banks that join two description columns repeat the name: "SCHOOL TRIP SCHOOL TRIP". */
@@ -62,6 +63,11 @@ function removeRepetition(name: string): string {
   const repeatIndex = words.indexOf(words[0] ?? '', 1);
   if (repeatIndex === -1) return name;
   return (repeatIndex === 1 ? words.slice(1) : words.slice(0, repeatIndex)).join(' ');
+}
+
+function removeTown(name: string): string {
+  const shortName = name.replace(CARD_TOWN_PATTERN, '');
+  return shortName === '' || shortName.endsWith(' OF') ? name : shortName;
 }
 
 function cleanSegment(segment: string): string {
@@ -81,7 +87,10 @@ function extractName(template: string, kind: TransactionKind): string {
   const name = findFirstName(
     untypedTemplate.replace(BUREAU_PATTERN, ` ${BOUNDARY}`).replace(MONTH_PATTERN, ` ${BOUNDARY}`),
   );
-  if (name) return removeRepetition(name);
+  if (name) {
+    const singleName = removeRepetition(name);
+    return kind === 'card' ? removeTown(singleName) : singleName;
+  }
   // A beneficiary can be called Jan or April.
   if (kind === 'ownPayment') return findFirstName(untypedTemplate) ?? '';
   return BUREAU_PATTERN.exec(template)?.[1] ?? '';
