@@ -46,3 +46,14 @@ export function formatTimestampDate(timestamp: Timestamp): string {
 export function formatOrdinalDay(dayOfMonth: number): string {
   return format(new Date(2000, 0, dayOfMonth), 'do');
 }
+
+/** Formats as "9 Jan 2026 to 8 Jan 2027". */
+export function formatDateRange({
+  firstDate,
+  lastDate,
+}: {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+}): string {
+  return `${formatDayMonthYear(firstDate)} to ${formatDayMonthYear(lastDate)}`;
+}

@@ -45,6 +45,15 @@ export function filterWatchlist(
   return items;
 }
 
+/** Returns the locked debits: those that changed first, then the largest. */
+export function listVaultItems(items: readonly WatchlistItem[]): WatchlistItem[] {
+  return [...filterWatchlist(items, 'locked')].sort(
+    (left, right) =>
+      right.openFlags.length - left.openFlags.length ||
+      right.debit.lastAmountCents - left.debit.lastAmountCents,
+  );
+}
+
 /** Returns the non-empty sections in display order. */
 export function groupIntoSections(items: readonly WatchlistItem[]): WatchlistSection[] {
   const itemsBySectionId = groupBy([...items].sort(compareItems), getSectionId);

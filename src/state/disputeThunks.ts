@@ -26,18 +26,25 @@ export function saveDisputeDraft(draft: DisputeDraft): AppThunk {
   };
 }
 
-export function markDisputeSent(draft: DisputeDraft): AppThunk {
-  return commitChange((database, { now, createId }) => {
-    replaceDraft(database, {
-      ...draft,
-      id: createId(),
-      createdAt: now,
-      sent: true,
-      sentAt: now,
-      withdrawnAt: null,
-    });
-    writeDebitState(database, draft.debitId, 'disputed', now);
-  });
+/** Returns the id of the sent dispute. */
+export function markDisputeSent(draft: DisputeDraft): AppThunk<string> {
+  return (dispatch, _getState, { services }) => {
+    const id = services.createId();
+    dispatch(
+      commitChange((database, { now }) => {
+        replaceDraft(database, {
+          ...draft,
+          id,
+          createdAt: now,
+          sent: true,
+          sentAt: now,
+          withdrawnAt: null,
+        });
+        writeDebitState(database, draft.debitId, 'disputed', now);
+      }),
+    );
+    return id;
+  };
 }
 
 /** Keeps the letter. The debit becomes active again once none of its disputes stands. */

@@ -15,6 +15,7 @@ import {
 import { detectDebits } from '../domain/detection/debitDetection';
 import { describeWatchlistChanges, type WatchlistChanges } from '../domain/importSummary';
 import type { StatementPeriod } from '../domain/ledger';
+import type { SealId } from '../domain/seals';
 import { matchSavedTransactions } from '../domain/statement/duplicateMatching';
 import { hashTransactions } from '../domain/statement/transactionHash';
 import type {
@@ -23,6 +24,7 @@ import type {
   SkippedRow,
   StatementReading,
 } from '../domain/statement/types';
+import { sealsSeen } from './appSlice';
 import { commitChange } from './commitChange';
 import type { AppThunk } from './store';
 
@@ -40,6 +42,7 @@ export interface ImportSummary extends WatchlistChanges {
   addedTransactionCount: number;
   /** Already imported rows included. */
   skippedRowCount: number;
+  earnedSealIds: SealId[];
 }
 
 /** Returns null when `reading` has a problem that the user must resolve first. */
@@ -93,7 +96,11 @@ export function saveImport(
         saveDetectedDebits(database, detectedDebits, context);
       }),
     );
+    // The summary shows the seals, in place of the announcement.
+    const earnedSealIds = getState().unseenSealIds;
+    dispatch(sealsSeen());
     return {
+      earnedSealIds,
       addedTransactionCount: newRows.length,
       skippedRowCount: skippedCount,
       ...describeWatchlistChanges(snapshotBefore, getState().snapshot),

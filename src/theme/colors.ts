@@ -2,6 +2,7 @@ export const colors = {
   background: '#050816',
   card: '#0B1020',
   raised: '#111827',
+  sheet: '#0F1526',
   border: '#1F2937',
   text: '#F9FAFB',
   textSecondary: '#9CA3AF',
@@ -16,7 +17,7 @@ export const colors = {
   danger: '#F97373',
   success: '#22C55E',
   chartBar: '#2C3A60',
-  backdrop: '#000000',
+  summaryGlow: '#6078F0',
 } as const;
 
 export const MONOGRAM_COLORS = [

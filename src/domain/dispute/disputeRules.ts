@@ -1,5 +1,5 @@
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '../calendarDate';
-import type { Charge, RecurringDebit } from '../debit';
+import type { Charge, DebitKind, RecurringDebit } from '../debit';
 import type { Flag, FlagType } from '../flags/types';
 import type { DisputeReason } from './types';
 
@@ -13,13 +13,18 @@ export interface DisputeWindow {
   remainingDayCount: number;
 }
 
+/** Several banks give a debit order no type word, so `other` counts as one. */
+export function isDebitOrderKind(kind: DebitKind): boolean {
+  return kind === 'debitOrder' || kind === 'other';
+}
+
 /** Returns null for a card charge or a bank fee, which the 60-day rule does not cover. */
 export function getDisputeWindow(
   debit: RecurringDebit,
   chargeDate: CalendarDate,
   today: CalendarDate,
 ): DisputeWindow | null {
-  if (debit.kind === 'card' || debit.kind === 'fee') return null;
+  if (!isDebitOrderKind(debit.kind)) return null;
   const lastDate = addCalendarDays(chargeDate, DISPUTE_WINDOW_DAYS);
   return { lastDate, remainingDayCount: countDaysBetween(today, lastDate) };
 }

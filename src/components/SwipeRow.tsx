@@ -1,0 +1,81 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colors } from '../theme/colors';
+import { AppText } from './AppText';
+import type { LucideIcon } from './icons';
+import { Touchable } from './Touchable';
+
+const ACTION_WIDTH = 92;
+const ACTION_NAME = 'swipeAction';
+
+interface SwipeRowProps {
+  onPress: () => void;
+  actionLabel: string;
+  actionIcon: LucideIcon;
+  /** Runs when the row is swiped left and released, or from a screen reader's actions menu. */
+  onAction: () => void;
+  children: ReactNode;
+}
+
+export function SwipeRow({
+  onPress,
+  actionLabel,
+  actionIcon: Icon,
+  onAction,
+  children,
+}: SwipeRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
+
+  const handleOpen = (): void => {
+    // The list recycles this row for another debit, so it must not stay open.
+    swipeableRef.current?.reset();
+    isSwipingRef.current = false;
+    onAction();
+  };
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      rightThreshold={ACTION_WIDTH * 0.75}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableOpen={handleOpen}
+      childrenContainerStyle={styles.surface}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <Icon size={18} color={colors.onGold} />
+          <AppText variant="captionStrong" color={colors.onGold} maxFontSizeMultiplier={1.4}>
+            {actionLabel}
+          </AppText>
+        </View>
+      )}
+    >
+      <Touchable
+        onPress={() => !isSwipingRef.current && onPress()}
+        accessibilityActions={[{ name: ACTION_NAME, label: actionLabel }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === ACTION_NAME && onAction()
+        }
+      >
+        {children}
+      </Touchable>
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { backgroundColor: colors.card },
+  action: {
+    width: ACTION_WIDTH,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.gold,
+  },
+});

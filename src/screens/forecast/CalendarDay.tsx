@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import type { CalendarDate } from '../../domain/calendarDate';
+import { formatCount } from '../../domain/countFormat';
+import { formatLongDate } from '../../domain/dateFormat';
+import { sumExpectedCharges, type ExpectedCharge } from '../../domain/forecast';
+import { formatRand } from '../../domain/money';
+import { colors } from '../../theme/colors';
+
+interface CalendarDayProps {
+  date: CalendarDate;
+  isToday: boolean;
+  isInWindow: boolean;
+  charges: ExpectedCharge[];
+  onPress: () => void;
+}
+
+export function CalendarDay({
+  date,
+  isToday,
+  isInWindow,
+  charges,
+  onPress,
+}: CalendarDayProps): ReactElement {
+  const hasCharges = charges.length > 0;
+  const chargesLabel = hasCharges
+    ? `, ${formatCount(charges.length, 'debit')}, ${formatRand(sumExpectedCharges(charges))}`
+    : '';
+  const windowColor = isInWindow ? colors.text : colors.textDisabled;
+  return (
+    <Touchable
+      aria-label={`${formatLongDate(date)}${chargesLabel}`}
+      disabled={!isInWindow}
+      onPress={onPress}
+      style={styles.day}
+    >
+      <View style={[styles.number, isToday && styles.today]}>
+        <AppText
+          variant={hasCharges || isToday ? 'strong' : 'body'}
+          color={isToday ? colors.link : windowColor}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(date.slice(8))}
+        </AppText>
+      </View>
+      {hasCharges && <View testID="forecast-dot" style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: 'stretch',
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: 2,
+  },
+  number: {
+    width: 32,
+    height: 32,
+    borderRadius: 16,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { borderWidth: 1.5, borderColor: colors.link },
+  dot: { width: 6, height: 6, marginTop: 1, borderRadius: 3, backgroundColor: colors.gold },
+});

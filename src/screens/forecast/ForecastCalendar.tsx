@@ -1,0 +1,108 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Calendar, type CalendarProps } from 'react-native-calendars';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
+import { Row } from '../../components/Stack';
+import { toCalendarDate, toLocalDate, type CalendarDate } from '../../domain/calendarDate';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import type { Forecast } from '../../domain/forecast';
+import { colors } from '../../theme/colors';
+import { CalendarDay } from './CalendarDay';
+
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+
+const CALENDAR_THEME: CalendarProps['theme'] = {
+  calendarBackground: colors.card,
+  weekVerticalMargin: 0,
+};
+
+/** The library's header has no 44 pt targets, so the card draws its own. */
+const HiddenHeader = (): null => null;
+
+interface ForecastCalendarProps {
+  today: CalendarDate;
+  forecast: Forecast;
+  onSelectDate: (date: CalendarDate) => void;
+}
+
+export function ForecastCalendar({
+  today,
+  forecast,
+  onSelectDate,
+}: ForecastCalendarProps): ReactElement {
+  const [requestedMonthOffset, setRequestedMonthOffset] = useState(0);
+  const maxMonthOffset = differenceInCalendarMonths(
+    toLocalDate(forecast.endDate),
+    toLocalDate(today),
+  );
+  const monthOffset = Math.min(requestedMonthOffset, maxMonthOffset);
+  const month = addMonths(toLocalDate(today), monthOffset);
+
+  return (
+    <Card style={styles.card}>
+      <Row justify="space-between">
+        <IconButton
+          icon={ChevronLeftIcon}
+          accessibilityLabel="Previous month"
+          isDisabled={monthOffset === 0}
+          onPress={() => setRequestedMonthOffset(monthOffset - 1)}
+        />
+        <AppText variant="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={1.5}>
+          {format(month, 'MMMM yyyy')}
+        </AppText>
+        <IconButton
+          icon={ChevronRightIcon}
+          accessibilityLabel="Next month"
+          isDisabled={monthOffset === maxMonthOffset}
+          onPress={() => setRequestedMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+      <Row gap={0} aria-hidden style={styles.weekdays}>
+        {WEEKDAY_INITIALS.map((initial, index) => (
+          <AppText
+            key={index}
+            variant="chip"
+            color={colors.textSecondary}
+            align="center"
+            style={styles.weekday}
+          >
+            {initial}
+          </AppText>
+        ))}
+      </Row>
+      <Calendar
+        key={monthOffset}
+        initialDate={toCalendarDate(month)}
+        firstDay={1}
+        hideExtraDays
+        customHeader={HiddenHeader}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+        dayComponent={({ date }) =>
+          date && (
+            <CalendarDay
+              date={date.dateString}
+              isToday={date.dateString === today}
+              isInWindow={date.dateString >= today && date.dateString <= forecast.endDate}
+              charges={forecast.charges.filter((charge) => charge.date === date.dateString)}
+              onPress={() => onSelectDate(date.dateString)}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 4 },
+  weekdays: { paddingBottom: 4 },
+  weekday: { flex: 1 },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+});
