@@ -1,3 +1,5 @@
+import { isPrintableAscii } from './csvRows';
+
 export type DecimalSeparator = '.' | ',';
 
 /** `minus` includes brackets. `debit` and `credit` are written words, such as DR and CR. */
@@ -12,6 +14,8 @@ export const BLANK_AMOUNT: AmountCell = { magnitudeCents: 0, marker: 'none' };
 
 const MAX_AMOUNT_LENGTH = 40;
 const PLAIN_AMOUNT_PATTERN = /^(-?)(\d{1,12})(?:\.(\d\d?))?$/;
+/** Larger exponents are account numbers that a spreadsheet has rounded. */
+const EXPONENT_PATTERN = /^-?\d(?:\.\d+)?e[+-]?0?[0-6]$/i;
 const NUMBER_PATTERN = /[.,]?\d(?:[\d.,'\s]*\d)?/;
 const BLANK_PATTERN = /^(?:R\s*)?[-–—−]*$/;
 const RAND_PATTERN = /^(?:\d{0,12}|[1-9]\d{0,2}(?:[.,'\s]\d{3}){1,3})$/;
@@ -69,6 +73,23 @@ function parseMagnitudeCents(
   return combineCents(randText.replace(/\D/g, ''), shortCents ?? longCents) + roundingCents;
 }
 
+function parseFormattedAmount(
+  text: string,
+  decimalSeparator: DecimalSeparator | null,
+): AmountCell | null {
+  const numberMatch = NUMBER_PATTERN.exec(text);
+  if (!numberMatch) return BLANK_PATTERN.test(text) ? BLANK_AMOUNT : null;
+
+  const [numberText] = numberMatch;
+  const marker = parseMarker(
+    text.slice(0, numberMatch.index),
+    text.slice(numberMatch.index + numberText.length),
+  );
+  if (!marker) return null;
+  const magnitudeCents = parseMagnitudeCents(numberText, decimalSeparator);
+  return magnitudeCents === null ? null : { magnitudeCents, marker };
+}
+
 /**
  * Parses trimmed `text` as money. Returns `BLANK_AMOUNT` for an empty cell or a dash, and null for
  * any other text. `decimalSeparator` is only needed to read `1,234` and `1.234`.
@@ -86,17 +107,11 @@ export function parseAmountCell(
     };
   }
   if (text.length > MAX_AMOUNT_LENGTH) return null;
-  const numberMatch = NUMBER_PATTERN.exec(text);
-  if (!numberMatch) return BLANK_PATTERN.test(text) ? BLANK_AMOUNT : null;
-
-  const [numberText] = numberMatch;
-  const marker = parseMarker(
-    text.slice(0, numberMatch.index),
-    text.slice(numberMatch.index + numberText.length),
+  if (EXPONENT_PATTERN.test(text)) return parseFormattedAmount(Number(text).toFixed(4), '.');
+  return parseFormattedAmount(
+    isPrintableAscii(text) ? text : text.normalize('NFKC'),
+    decimalSeparator,
   );
-  if (!marker) return null;
-  const magnitudeCents = parseMagnitudeCents(numberText, decimalSeparator);
-  return magnitudeCents === null ? null : { magnitudeCents, marker };
 }
 
 /** Returns whether `text` is a number that can be money, as opposed to blank or other text. */
@@ -107,6 +122,11 @@ export function isAmountText(text: string): boolean {
 
 export function isNegativeAmount({ marker }: AmountCell): boolean {
   return marker === 'minus' || marker === 'debit';
+}
+
+/** Returns the cents of `amount`, taking an unmarked value as positive. */
+export function toSignedCents(amount: AmountCell): number {
+  return isNegativeAmount(amount) ? -amount.magnitudeCents : amount.magnitudeCents;
 }
 
 /** Returns the separator before the cents in most of `texts`, or null when none shows cents. */

@@ -13,10 +13,8 @@ export interface LedgerEntry {
   lineNumber: number;
   date: CalendarDate;
   description: string;
-  /** From the amount or the debit column. Negative while `isDirectionKnown` is false. */
+  /** Without the fee. Negative while `isDirectionKnown` is false. */
   amountCents: number;
-  /** From the credit column. */
-  creditCents: number;
   feeCents: number;
   balanceCents: number | null;
   isDirectionKnown: boolean;
@@ -117,8 +115,10 @@ export function createLedgerEntries(
       lineNumber: row.lineNumber,
       date: row.date,
       description: row.description,
-      amountCents: amount.magnitudeCents * (amountSign ?? -1) + convertDebit(row.debit),
-      creditCents: convertCredit(row.credit),
+      amountCents:
+        amount.magnitudeCents * (amountSign ?? -1) +
+        convertDebit(row.debit) +
+        convertCredit(row.credit),
       feeCents: convertFee(row.fee),
       balanceCents:
         balance &&

@@ -4,7 +4,7 @@ import { getCellText, getCellTexts } from './csvRows';
 import type { StatementTable } from './statementTable';
 import type { ColumnMap } from './types';
 
-/** Returns `cells` with one cell per column, or null when a delimiter has split a number. */
+/** Returns `cells` with one cell per column, or null when its amounts cannot be located. */
 export type CellAligner = (cells: string[]) => string[] | null;
 
 function countCellsToLastFilled(cells: readonly string[]): number {
@@ -38,7 +38,9 @@ export function createCellAligner(table: StatementTable, columnMap: ColumnMap): 
     columnMap.balance,
   ].filter((index) => index !== null);
   const innerTextIndex = columnMap.description.find((index) => moneyIndexes.includes(index + 1));
-  const isLastColumnText = header !== null && columnMap.description.includes(lastIndex);
+  const isLastColumnText =
+    columnMap.description.includes(lastIndex) &&
+    (header !== null || lastIndex === columns.length - 1);
 
   /** Matches the halves of an unquoted "-1,450.00" or "-299,50". */
   const hasSplitNumber = (cells: string[]): boolean =>
@@ -58,6 +60,9 @@ export function createCellAligner(table: StatementTable, columnMap: ColumnMap): 
       if (surplusTexts.every((text) => text !== '' && !isAmountText(text))) {
         return mergeCells(cells, innerTextIndex, surplusCount, delimiter);
       }
+      // After several text columns, an empty text cell may have moved into the first money column.
+      const isAmbiguous = surplusTexts[0] === '' && columnMap.description.length > 1;
+      if (isAmbiguous) return null;
     }
     if (overflowCount <= 0) return cells;
     if ((header !== null || surplusCount > 0) && hasSplitNumber(cells)) return null;

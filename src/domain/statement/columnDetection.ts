@@ -13,7 +13,8 @@ import type { ColumnMap } from './types';
 const DIRECTION_LABEL_KINDS: readonly LabelKind[] = ['direction', 'type', 'unknown'];
 
 /** Record types, currencies, flags and weekdays: text that says nothing about the counterparty. */
-const NOISE_TEXT_PATTERN = /^(?:hist|prov|zar|yes|no|true|false|mon|tue|wed|thu|fri|sat|sun)$/i;
+const NOISE_TEXT_PATTERN =
+  /^(?:hist|prov|open|close|zar|yes|no|true|false|mon|tue|wed|thu|fri|sat|sun)$/i;
 
 /** Returns the columns that have one of `kinds`, ordered as `kinds` and then by label. */
 function selectByLabelKind(

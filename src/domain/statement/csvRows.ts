@@ -37,6 +37,10 @@ export function getCellTexts(cells: readonly string[]): string[] {
   return cells.map((_, columnIndex) => getCellText(cells, columnIndex));
 }
 
+export function isPrintableAscii(text: string): boolean {
+  return !/[^ -~]/.test(text);
+}
+
 /** Returns the non-blank lines of `text`, and stops after `maxLineCount` of them. */
 export function splitLines(text: string, maxLineCount: number): TextLine[] {
   const normalizedText = text.replaceAll('\0', '').replaceAll('\r\n', '\n').replaceAll('\r', '\n');

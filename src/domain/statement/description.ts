@@ -1,7 +1,8 @@
 import { maskCardNumbers } from '../cardNumber';
 
+import { isPrintableAscii } from './csvRows';
+
 const MAX_PART_LENGTH = 300;
-const NON_ASCII_PATTERN = /[^ -~]/;
 const INVISIBLE_CHARACTER_PATTERN = /[\x00-\x1F\x7F-\xA0\u2000-\u200B\u202F\uFEFF]/g;
 const FEE_WORD_PATTERN = /\bfees?\b/i;
 
@@ -10,8 +11,8 @@ const BANK_SUFFIX_PATTERN =
   / @ (?:absa|access|african|bank zero|bidvest|capitec|discovery|first ?(?:rand|national)|fnb|gotyme|investec|mercantile|nedbank|rmb|sasfin|standard|tyme)(?: ?bank)?(?: ltd| limited)?$/i;
 
 function cleanPart(text: string): string {
-  let part = text.length > MAX_PART_LENGTH ? text.slice(0, MAX_PART_LENGTH) : text;
-  if (NON_ASCII_PATTERN.test(part)) {
+  let part = text.slice(0, MAX_PART_LENGTH);
+  if (!isPrintableAscii(part)) {
     part = part.replace(INVISIBLE_CHARACTER_PATTERN, ' ').normalize('NFC').trim();
   }
   if (part.includes(' @ ')) part = part.replace(BANK_SUFFIX_PATTERN, '');

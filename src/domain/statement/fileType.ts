@@ -15,6 +15,7 @@ const MAX_CONTROL_CHARACTER_SHARE = 0.02;
 /** The first match wins: an Excel workbook is also a ZIP archive, and OFX is also markup. */
 const SIGNATURES: [RegExp, FileRefusal][] = [
   [/^\s*%PDF-/, PDF_REFUSAL],
+  [/^PK\x03\x04[^]*word\/document/, BINARY_REFUSAL],
   [/^PK\x03\x04[^]*(?:\[Content_Types\]\.xml|xl\/|opendocument\.spreadsheet)/, EXCEL_REFUSAL],
   [/^PK[\x03\x05\x07]/, ZIP_REFUSAL],
   [/^\xD0\xCF\x11\xE0/, EXCEL_REFUSAL],

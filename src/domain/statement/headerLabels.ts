@@ -16,13 +16,16 @@ const LABEL_PATTERNS = [
   ['direction', /^(?:debit(?:or)?credit|credit(?:or)?debit|drcr|crdr|dc|direction)(?:indicator)?$/],
   [
     'debit',
-    /^(?:amount)?(?:debits?|debiete?|dr|dt|withdrawals?|onttrekkings?|payments|betalings|spent|outflow|(?:money|paid|funds)?out|(?:geld)?uit)(?:amount|bedrag|value)?$/,
+    /^(?:amount)?(?:debits?|debiete?|dr|dt|withdrawals?|onttrekkings?|payments|betalings|spent|outflow|(?:money|paid|funds)?out|(?:geld)?uit)(?:amount|amt|bedrag|value)?$/,
   ],
   [
     'credit',
-    /^(?:amount)?(?:credits?|krediete?|cr|kt|deposits?|depositos?|receipts|ontvangstes?|received|inflow|(?:money|paid|funds|geld)?in)(?:amount|bedrag|value)?$/,
+    /^(?:amount)?(?:credits?|krediete?|cr|kt|deposits?|depositos?|receipts|ontvangstes?|received|inflow|(?:money|paid|funds|geld)?in)(?:amount|amt|bedrag|value)?$/,
   ],
-  ['fee', /^(?:service|bank|transaction|diens)?(?:fees?|charges?|fooie?|koste|geld)(?:amount)?$/],
+  [
+    'fee',
+    /^(?:service|bank|transaction|diens)?(?:fees?|charges?|fooie?|koste|diensgeld)(?:amount)?$/,
+  ],
   ['amount', /^(?:transaction|trans|txn|transaksie|rand|net)?(?:amount|amt|bedrag|value|waarde)$/],
   ['status', /^(?:transaction)?(?:status|state)$/],
   ['type', /^(?:transaction|trans|txn|transaksie)?(?:type|tipe|soort)$/],
@@ -49,7 +52,10 @@ const MAX_LABEL_LENGTH = 48;
 
 /** Keeps the letters of `label` without its unit, so "Amount (ZAR)" becomes "amount". */
 function normalizeLabel(label: string): string {
-  return label.toLowerCase().replace(/\([^)]*\)|\b(?:in )?(?:zar|r)\b|[^a-z]/g, '');
+  return label
+    .toLowerCase()
+    .replace(/amount in (?:zar|rands?|r)\b/, 'amount')
+    .replace(/\([^)]*\)|\b(?:zar|r)\b|[^a-z]/g, '');
 }
 
 export function classifyLabel(label: string): LabelKind {

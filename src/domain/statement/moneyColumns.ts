@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 
-import { BLANK_AMOUNT, isNegativeAmount, parseAmountCell, type AmountCell } from './amountCell';
+import { BLANK_AMOUNT, isAmountText, parseAmountCell, toSignedCents } from './amountCell';
 import { hasMostly } from './columnContent';
 import { isDateText } from './dateCell';
 import type { LabelKind } from './headerLabels';
@@ -38,10 +38,16 @@ function isNumeric(column: TableColumn): boolean {
   return hasMostly(column, isAmountOrBlank) && !hasMostly(column, isDateText);
 }
 
+/** Matches decimals that are not rand and cents, such as "$12.50". */
+function hasUnreadableAmounts(column: TableColumn): boolean {
+  return hasMostly(
+    column,
+    (text) => /^\W{0,3}[\d, ]+[.,]\d+\W?$/.test(text) && !isAmountText(text) && !isDateText(text),
+  );
+}
+
 function createNumericColumn({ index, sampleTexts }: TableColumn): NumericColumn {
   const amounts = sampleTexts.map((text) => parseAmountCell(text) ?? BLANK_AMOUNT);
-  const toSignedCents = (amount: AmountCell): number =>
-    isNegativeAmount(amount) ? -amount.magnitudeCents : amount.magnitudeCents;
   return {
     index,
     valuesCents: amounts.map(toSignedCents),
@@ -60,7 +66,8 @@ function matchMovements(
     const earlierBalanceCents = balance.valuesCents[rowIndex + (isOldestFirst ? -1 : 1)];
     if (earlierBalanceCents === undefined || valueCents === 0) return [];
     const changeCents = (balance.valuesCents[rowIndex] ?? 0) - earlierBalanceCents;
-    return Math.abs(changeCents) === Math.abs(valueCents) ? [changeCents] : [];
+    const isMatch = changeCents === valueCents || (valueCents > 0 && changeCents === -valueCents);
+    return isMatch ? [changeCents] : [];
   });
   return { ...column, matchCount: changesCents.length, netSign: sumBy(changesCents, Math.sign) };
 }
@@ -84,8 +91,7 @@ function detectByBalanceArithmetic(columns: readonly NumericColumn[]): MoneyColu
       }),
     )
     .sort((left, right) => right.matchCount - left.matchCount);
-  if (!best || best.matchCount < Math.max(1, (best.balance.valuesCents.length - 1) / 2))
-    return null;
+  if (!best || best.matchCount * 2 <= best.balance.valuesCents.length - 1) return null;
 
   const balance = best.balance.index;
   const [primary, ...secondaries] = best.movements
@@ -157,9 +163,11 @@ export function detectMoneyColumns(columns: readonly TableColumn[]): MoneyColumn
     .map(createNumericColumn)
     .filter(({ totalMagnitudeCents }) => totalMagnitudeCents > 0)
     .slice(0, MAX_NUMERIC_COLUMN_COUNT);
+  // Beside unreadable amounts, the only numeric column may be the balance.
+  const canUseFormat = !columns.some(hasUnreadableAmounts);
   const contentRoles =
     detectByBalanceArithmetic(numericColumns) ??
-    detectByFormat(numericColumns.filter(({ index }) => index !== balance));
+    detectByFormat(numericColumns.filter(({ index }) => canUseFormat && index !== balance));
 
   const hasSplitLabel = debit !== null || credit !== null;
   if (hasSplitLabel && contentRoles.debit === null) return labelledRoles;

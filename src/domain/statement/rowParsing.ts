@@ -80,6 +80,9 @@ function createRowParser(table: StatementTable, columnMap: ColumnMap): (row: Csv
   const dateTexts = table.rows.map(({ cells }) => getDateText(cells));
   const readDate = createDateReader(dateTexts, table.metadataRows);
   const expectedLabelKinds = table.header && formatLabelKinds(table.header.cells);
+  const firstAmountIndex = Math.min(
+    ...[columnMap.amount, columnMap.debit, columnMap.credit].filter((index) => index !== null),
+  );
   // Rows below a header with other columns cannot be read with this column map.
   let isBelowOtherHeader = false;
 
@@ -114,7 +117,8 @@ function createRowParser(table: StatementTable, columnMap: ColumnMap): (row: Csv
     if (skipReason && (date || hasAmount)) return skipReason;
     if (!date) return classifyUndatedRow(row, hasAmount);
     if (isBelowOtherHeader || !amount || !debit || !credit || !fee) return 'unreadable';
-    if (!hasAmount) return 'noAmount';
+    if (debit.magnitudeCents > 0 && credit.magnitudeCents > 0) return 'unreadable';
+    if (!hasAmount) return cells.length > firstAmountIndex ? 'noAmount' : 'unreadable';
 
     const balanceCell = readAmount(cells, columnMap.balance);
     const balance = balanceCell === BLANK_AMOUNT ? null : balanceCell;

@@ -1,3 +1,4 @@
+import { parseDirectionWord } from './amountCell';
 import { listFilledTexts } from './columnContent';
 import { getCellText } from './csvRows';
 import { describeFee, joinDescription } from './description';
@@ -14,9 +15,9 @@ export interface RowText {
 const FEE_MARKER = '##';
 const FEE_TYPE_PATTERN = /^(?:fees?|fooie?)$/i;
 const FEE_DESCRIPTION_PATTERN = /^#[a-z]/i;
-const PENDING_STATUS_PATTERN =
-  /^(?:pending|hangende?|uncleared|reserved|authori[sz](?:ed|ation))\b/i;
-const FAILED_STATUS_PATTERN = /^(?:declined|failed|rejected|unsuccessful)\b/i;
+// A longer type, such as "Declined transaction fee", is a charge.
+const PENDING_STATUS_PATTERN = /^(?:pending\b|(?:hangende?|uncleared|reserved|authori[sz]ation)$)/i;
+const FAILED_STATUS_PATTERN = /^(?:declined|failed|rejected|unsuccessful)$/i;
 const PENDING_DESCRIPTION_PATTERN = /^(?:[([*]pending\b|pending(?:$| ?[:-]))/i;
 
 /** Creates the reader of a row's description, fee marks and status. */
@@ -47,7 +48,9 @@ export function createRowTextReader(
 
   return (cells) => {
     let isFee = feeMarkerIndexes.some((index) => getCellText(cells, index) === FEE_MARKER);
-    const texts: string[] = [];
+    // A type such as "Debit order" among the words of a direction column is part of the text.
+    const directionText = getCellText(cells, columnMap.direction);
+    const texts = directionText === '' || parseDirectionWord(directionText) ? [] : [directionText];
     for (const index of columnMap.description) {
       const text = getCellText(cells, index);
       if (typeIndexes.includes(index) && FEE_TYPE_PATTERN.test(text)) isFee = true;

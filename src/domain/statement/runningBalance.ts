@@ -5,13 +5,11 @@ import type { BalanceCheck } from './types';
 
 /** The result of comparing each entry with the change in the running balance. */
 export interface BalanceComparison {
-  /** The oldest entry, whose change is unknown because no balance precedes it. */
-  oldestEntry: LedgerEntry | null;
   matchCount: number;
   /** Entries of unknown direction, with the signed amount that the balance proves. */
   provenAmountsCents: Map<LedgerEntry, number>;
-  /** Credits that leave the balance unchanged. */
-  unpostedCredits: LedgerEntry[];
+  /** Credits, and entries of unknown direction, that leave the balance unchanged. */
+  unpostedEntries: LedgerEntry[];
   mismatches: LedgerEntry[];
 }
 
@@ -20,34 +18,32 @@ const MAX_MISMATCH_SHARE = 0.1;
 
 function compareInOrder(entries: readonly LedgerEntry[]): BalanceComparison {
   const comparison: BalanceComparison = {
-    oldestEntry: entries[0] ?? null,
     matchCount: 0,
     provenAmountsCents: new Map(),
-    unpostedCredits: [],
+    unpostedEntries: [],
     mismatches: [],
   };
   let previousBalanceCents: number | null = null;
 
   for (const entry of entries) {
-    const { balanceCents, feeCents } = entry;
-    const movementCents = entry.amountCents + entry.creditCents;
+    const { amountCents, balanceCents, feeCents } = entry;
     if (balanceCents === null) {
       previousBalanceCents =
         previousBalanceCents !== null && entry.isDirectionKnown
-          ? previousBalanceCents + movementCents + feeCents
+          ? previousBalanceCents + amountCents + feeCents
           : null;
       continue;
     }
     if (previousBalanceCents !== null) {
       const changeCents = balanceCents - previousBalanceCents;
-      if (!entry.isDirectionKnown && Math.abs(changeCents - feeCents) === -movementCents) {
+      if (!entry.isDirectionKnown && Math.abs(changeCents - feeCents) === -amountCents) {
         comparison.matchCount += 1;
         comparison.provenAmountsCents.set(entry, changeCents - feeCents);
-      } else if (changeCents === movementCents + feeCents || changeCents === movementCents) {
+      } else if (changeCents === amountCents + feeCents || changeCents === amountCents) {
         // Some banks list a fee on its row, but deduct it at the end of the month.
         comparison.matchCount += 1;
-      } else if (changeCents === feeCents && movementCents > 0) {
-        comparison.unpostedCredits.push(entry);
+      } else if (changeCents === feeCents && (amountCents > 0 || !entry.isDirectionKnown)) {
+        comparison.unpostedEntries.push(entry);
       } else {
         comparison.mismatches.push(entry);
       }
@@ -58,11 +54,7 @@ function compareInOrder(entries: readonly LedgerEntry[]): BalanceComparison {
 }
 
 function sortByDate(entries: readonly LedgerEntry[]): LedgerEntry[] {
-  // The index keeps the order within a day, because the sort of older Hermes is not stable.
-  return entries
-    .map((entry, index) => ({ entry, index }))
-    .sort((a, b) => compareStrings(a.entry.date, b.entry.date) || a.index - b.index)
-    .map(({ entry }) => entry);
+  return [...entries].sort((left, right) => compareStrings(left.date, right.date));
 }
 
 /** Compares `entries` with the balance in the row order that fits best, oldest or newest first. */
@@ -103,7 +95,7 @@ export function createBalanceCheck(
   }
   const mismatches = isBalanceReliable(comparison)
     ? comparison.mismatches
-    : [...comparison.mismatches, ...comparison.unpostedCredits];
+    : [...comparison.mismatches, ...comparison.unpostedEntries];
   if (mismatches.length === 0) {
     return { status: comparison.matchCount > 0 ? 'agrees' : 'unavailable' };
   }

@@ -16,9 +16,10 @@ import {
   type BalanceComparison,
 } from './runningBalance';
 import type { StatementTable } from './statementTable';
-import { findOpeningBalancesCents } from './summaryRows';
+import { findOpeningBalancesCents, removeTotalEntry } from './summaryRows';
 import type {
   ColumnMap,
+  ReadingProblem,
   SkippedRow,
   SkipReason,
   StatementReading,
@@ -67,35 +68,32 @@ function resolveLedger(table: StatementTable, { parsedRows, summaryRows }: Parse
 }
 
 function findExcludedEntries({ entries, comparison }: Ledger): Map<LedgerEntry, SkipReason> {
-  const { oldestEntry, unpostedCredits } = comparison;
   const reasons = new Map<LedgerEntry, SkipReason>();
 
   // One answer from the user cannot sign several leftover rows, which may differ in direction.
-  const unsignedEntries = entries.filter(({ isDirectionKnown }) => !isDirectionKnown);
+  const unpostedEntries = new Set(comparison.unpostedEntries);
+  const unsignedEntries = entries.filter(
+    (entry) => !entry.isDirectionKnown && !unpostedEntries.has(entry),
+  );
   if (unsignedEntries.length > 1 && isMostlySigned(entries)) {
     unsignedEntries.forEach((entry) => reasons.set(entry, 'unreadable'));
   }
   if (isBalanceReliable(comparison)) {
-    unpostedCredits.forEach((entry) => reasons.set(entry, 'failedCollection'));
+    unpostedEntries.forEach((entry) => reasons.set(entry, 'failedCollection'));
   }
-  // No earlier balance shows that the oldest row moved no money, but its wording can.
-  if (
-    oldestEntry &&
-    oldestEntry.amountCents + oldestEntry.creditCents > 0 &&
-    COLLECTION_ATTEMPT_PATTERN.test(oldestEntry.description)
-  ) {
-    reasons.set(oldestEntry, 'failedCollection');
-  }
+  // The wording also identifies an attempt on the oldest row, which no balance precedes.
+  entries
+    .filter((entry) => entry.amountCents > 0 && COLLECTION_ATTEMPT_PATTERN.test(entry.description))
+    .forEach((entry) => reasons.set(entry, 'failedCollection'));
   return reasons;
 }
 
 function createTransactions(entries: readonly LedgerEntry[]): StatementTransaction[] {
   const transactions: StatementTransaction[] = [];
-  for (const { date, description, amountCents, creditCents, feeCents } of entries) {
+  for (const { date, description, amountCents, feeCents } of entries) {
     if (amountCents !== 0) transactions.push({ date, description, amountCents });
-    if (creditCents !== 0) transactions.push({ date, description, amountCents: creditCents });
     if (feeCents !== 0) {
-      const feeDescription = describeFee(description, amountCents === 0 && creditCents === 0);
+      const feeDescription = describeFee(description, amountCents === 0);
       transactions.push({ date, description: feeDescription, amountCents: feeCents });
     }
   }
@@ -128,13 +126,13 @@ export async function readStatement(
     ...[...excludedEntries].map(([{ lineNumber }, reason]) => ({ lineNumber, reason })),
   ].sort((left, right) => left.lineNumber - right.lineNumber);
 
-  const entries = ledger.entries.filter((entry) => !excludedEntries.has(entry));
+  const entries = removeTotalEntry(ledger.entries.filter((entry) => !excludedEntries.has(entry)));
   const unsignedEntries = entries.filter(({ isDirectionKnown }) => !isDirectionKnown);
   const transactions = createTransactions(
     unsignedDirection === 'credit' ? entries.map((entry) => applySign(entry, 1)) : entries,
   );
 
-  let problem = null;
+  let problem: ReadingProblem | null = null;
   if (transactions.length === 0) {
     problem = createNoTransactionsProblem(table, columnMap, skippedRows);
   } else if (unsignedEntries.length > 0 && unsignedDirection === null) {

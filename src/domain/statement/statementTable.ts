@@ -48,13 +48,16 @@ function selectSampleRows(rows: readonly CsvRow[]): CsvRow[] {
   return dataRows.length > 0 ? dataRows : sampleRows;
 }
 
+/** Ignores the rows to which an unquoted delimiter has added a cell. */
+function countColumns(header: CsvRow | null, sampleRows: readonly CsvRow[]): number {
+  const cellCounts = sampleRows.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  if (header) return Math.max(header.cells.length, cellCounts[0] ?? 0);
+  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+}
+
 function createColumns({ header, rows }: TableLayout): TableColumn[] {
   const sampleRows = selectSampleRows(rows);
-  const cellCounts = sampleRows.map(({ cells }) => cells.length).sort((a, b) => a - b);
-  const medianCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
-  const columnCount = Math.max(header?.cells.length ?? 0, medianCellCount);
-
-  return Array.from({ length: columnCount }, (_, index) => {
+  return Array.from({ length: countColumns(header, sampleRows) }, (_, index) => {
     const getSampleText = ({ cells }: CsvRow): string =>
       getCellText(cells, index).slice(0, MAX_SAMPLE_TEXT_LENGTH);
     const label = header ? getSampleText(header) : '';

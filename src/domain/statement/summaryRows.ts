@@ -1,8 +1,11 @@
-import { isNegativeAmount, parseAmountCell } from './amountCell';
+import { sumBy } from '../collections';
+
+import { parseAmountCell, toSignedCents } from './amountCell';
 import { getCellTexts, type CsvRow } from './csvRows';
+import type { StatementTransaction } from './types';
 
 const OPENING_LABEL = String.raw`(?:open(?:ing)?|start(?:ing)?|previous) balance|(?:balance )?(?:brought forward|b/fw?d?)|openings?saldo|beginsaldo|(?:saldo )?oorgebring`;
-const CLOSING_LABEL = String.raw`(?:clos(?:e|ing)|end(?:ing)?|available|current) balance|(?:balance )?(?:carried forward|c/fw?d?)|(?:af)?sluitings?saldo|eindsaldo|(?:saldo )?oorgedra|provisional statement`;
+const CLOSING_LABEL = String.raw`(?:clos(?:e|ing)|end(?:ing)?|available|current) balance|(?:balance )?(?:carried forward|c/fw?d?)|(?:af)?sluitings?saldo|eindsaldo|(?:saldo )?oorgedra|provisional statement|balance|saldo`;
 const TOTAL_LABEL = String.raw`(?:sub|grand) ?-?total|totals|totaal|total(?=:)|total (?:debits?|credits?|fees|money (?:in|out))`;
 const LABEL_END = String.raw`(?: as (?:at|of)\b.*|[\s\d:./-]*)$`;
 
@@ -24,7 +27,7 @@ export function isSummaryDescription(description: string): boolean {
 
 export function isUndatedSummaryRow({ cells }: CsvRow): boolean {
   const texts = getCellTexts(cells);
-  // A row whose date is damaged keeps the digits that a summary's label lacks.
+  // "31/02/2026, Total Sandton" is a purchase with a damaged date.
   const hasDamagedDate = texts.some((text) => /^\d{1,4}[-/]\w{1,9}[-/]\d{1,4}$/.test(text));
   return texts.some(
     (text) => SUMMARY_PATTERN.test(text) || (!hasDamagedDate && UNDATED_SUMMARY_PATTERN.test(text)),
@@ -37,7 +40,15 @@ export function findOpeningBalancesCents(rows: readonly CsvRow[]): number[] {
     const texts = getCellTexts(cells).filter((text) => text !== '');
     if (!texts.some((text) => OPENING_PATTERN.test(text))) return [];
     const amount = texts.flatMap((text) => parseAmountCell(text) ?? []).pop();
-    if (!amount) return [];
-    return [isNegativeAmount(amount) ? -amount.magnitudeCents : amount.magnitudeCents];
+    return amount ? [toSignedCents(amount)] : [];
   });
+}
+
+/** Removes a last entry named "Total" if it is the sum of the others. Total is also a merchant. */
+export function removeTotalEntry<Entry extends StatementTransaction>(entries: Entry[]): Entry[] {
+  const lastEntry = entries[entries.length - 1];
+  if (entries.length < 3 || lastEntry?.description.toUpperCase() !== 'TOTAL') return entries;
+  const otherEntries = entries.slice(0, -1);
+  const sumCents = sumBy(otherEntries, ({ amountCents }) => amountCents);
+  return sumCents === lastEntry.amountCents ? otherEntries : entries;
 }

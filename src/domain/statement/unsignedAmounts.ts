@@ -47,7 +47,7 @@ export function applySign(entry: LedgerEntry, sign: number | undefined): LedgerE
  */
 export function resolveUnsignedEntries(
   entries: readonly LedgerEntry[],
-  { provenAmountsCents }: BalanceComparison,
+  { provenAmountsCents, unpostedEntries }: BalanceComparison,
   openingBalancesCents: readonly number[],
 ): LedgerEntry[] {
   const provenEntries = entries.map((entry) => {
@@ -58,8 +58,9 @@ export function resolveUnsignedEntries(
   if (!isMostlySigned(provenEntries)) return provenEntries;
 
   const signsByDescription = collectSignsByDescription(provenEntries);
+  const unpostedLineNumbers = new Set(unpostedEntries.map(({ lineNumber }) => lineNumber));
   return provenEntries.map((entry) =>
-    entry.isDirectionKnown
+    entry.isDirectionKnown || unpostedLineNumbers.has(entry.lineNumber)
       ? entry
       : applySign(
           entry,
