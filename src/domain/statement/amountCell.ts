@@ -41,6 +41,9 @@ export function parseDirectionWord(text: string): 'debit' | 'credit' | null {
 }
 
 function parseMarker(prefix: string, suffix: string): AmountMarker | undefined {
+  // The exact lookup spares the common markers two patterns, which are slow on Hermes.
+  const exactMarker = MARKERS_BY_AFFIX.get((prefix + suffix).trim());
+  if (exactMarker) return exactMarker;
   const affix = `${prefix} ${suffix}`
     .toUpperCase()
     .replace(/\b(?:ZAR|R)\b|[\s.']/g, '')

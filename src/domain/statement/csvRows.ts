@@ -15,7 +15,7 @@ export interface CsvRow {
   cells: string[];
 }
 
-export const MAX_COLUMN_COUNT = 100;
+const MAX_COLUMN_COUNT = 100;
 
 const LINES_PER_CHUNK = 1000;
 const MAX_LINES_PER_ROW = 8;

@@ -71,6 +71,12 @@ describe('text', () => {
     expect(await readRows(bytes)).toEqual([['2026-03-02', 'REËN, BK', -215075]]);
   });
 
+  test('prefers the semicolon when commas also give a date and a number', async () => {
+    expect(await readRows(['March 2, 2026;BAKERY;-20,50'])).toEqual([
+      ['2026-03-02', 'BAKERY', -2050],
+    ]);
+  });
+
   test('reads semicolons with a rand sign and a Unicode minus', async () => {
     const lines = ['Date;Details;Amount', '02.03.2026;A;-R8 500,00', '03.03.2026;B;\u22129,5'];
 

@@ -16,7 +16,8 @@ export interface TableLayout {
 /** The header and the first transactions are expected within this many non-blank lines. */
 export const LEADING_ROW_COUNT = 120;
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** The earlier one wins a tie. The comma is last because it also occurs in dates and amounts. */
+const DELIMITERS = ['\t', ';', '|', ','];
 const MIN_UNIFORM_ROW_SHARE = 0.8;
 const MAX_MEAN_WORDS_PER_CELL = 2.5;
 
