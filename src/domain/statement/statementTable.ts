@@ -16,7 +16,7 @@ import {
   TOO_MANY_ROWS_REFUSAL,
 } from './refusals';
 import {
-  detectDelimiter,
+  selectDelimiter,
   findTableLayout,
   isDataRow,
   LEADING_ROW_COUNT,
@@ -84,7 +84,7 @@ export async function parseStatementTable(
 
   const lines = splitLines(ensureString(bytes), MAX_LINE_COUNT + 1);
   if (lines.length > MAX_LINE_COUNT) return { refusal: TOO_MANY_ROWS_REFUSAL };
-  const delimiter = await detectDelimiter(lines);
+  const delimiter = await selectDelimiter(lines);
   const rows = await parseCsvRows(lines, delimiter, reportProgress);
   if (rows.length === 0) return { refusal: EMPTY_REFUSAL };
 

@@ -38,7 +38,7 @@ function findUniformRows(rows: readonly CsvRow[]): CsvRow[] {
 }
 
 /** Returns the delimiter that gives the most data rows, or else the most uniform rows. */
-export async function detectDelimiter(lines: readonly TextLine[]): Promise<string> {
+export async function selectDelimiter(lines: readonly TextLine[]): Promise<string> {
   const leadingLines = lines.slice(0, LEADING_ROW_COUNT);
   const delimiters = DELIMITERS.filter((delimiter) =>
     leadingLines.some(({ text }) => text.includes(delimiter)),
