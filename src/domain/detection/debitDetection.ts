@@ -52,7 +52,7 @@ function getDebitKind(charge: ClassifiedTransaction): DebitKind {
 function inferTiming(charges: Charges, cadence: Cadence | null): Timing {
   if (cadence === null) return NO_TIMING;
   const dayNumbers = removeRepeats(charges, cadence).map((charge) => charge.dayNumber);
-  return inferSchedule(cadence, dayNumbers);
+  return inferSchedule(cadence, dayNumbers, getDebitKind(getLastItem(charges)));
 }
 
 function describeDebit(

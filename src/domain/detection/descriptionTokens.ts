@@ -1,7 +1,7 @@
 /** Stands in a template for a code, date, amount or other token that ends a name. */
 export const BOUNDARY = '|';
 /** Stands in a template for a masked card number. */
-export const CARD_MARKER = `${BOUNDARY} CARD NO ${BOUNDARY}`;
+const CARD_MARKER = `${BOUNDARY} CARD NO ${BOUNDARY}`;
 
 export const MONTH_NAMES =
   'JAN(?:UARY|UARIE)?|FEB(?:RUARY|RUARIE)?|MAR(?:CH)?|MAART|MRT|APR(?:IL)?|MAY|MEI|JUN(?:E|IE)?|' +

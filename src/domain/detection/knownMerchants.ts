@@ -68,6 +68,7 @@ const NAMES_BY_PREFIX: Readonly<Record<string, string>> = {
   GOOGLEYOUT: 'YouTube',
   LINKEDIN: 'LinkedIn',
   MICROSOFT: 'Microsoft',
+  MSFT: 'Microsoft',
   NETFLIX: 'Netflix',
   OPENAI: 'OpenAI',
   PLAYSTATION: 'PlayStation',

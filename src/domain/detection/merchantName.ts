@@ -5,9 +5,9 @@ const UNKNOWN_MERCHANT_NAME = 'Unknown collector';
 /** The name comes from this many of the latest charges. */
 const NAMING_CHARGE_COUNT = 6;
 
-const LOWER_CASE_WORDS = ['OF', 'AND', 'FOR', 'THE', 'VAN', 'DER', 'EN'];
-/** Words without a vowel, and initialisms that have one. */
-const INITIALISM_PATTERN = /^(?:[B-DF-HJ-NP-TV-XZ]{2,4}|SA|AA|ADT|ABC|HOA|SARS|ABSA)$/;
+const LOWER_CASE_WORDS = ['OF', 'ON', 'AND', 'FOR', 'THE', 'VAN', 'DER', 'EN'];
+/** Short words without a vowel, and initialisms that have one. */
+const INITIALISM_PATTERN = /^(?:[B-DF-HJ-NP-TV-XZ]{2,3}|SA|AA|ADT|ABC|HOA|SARS|ABSA|SPCA)$/;
 const TITLE_PATTERN = /^(?:MRS?|MS|DR|ST)$/;
 /** A web domain or a company suffix, with whatever follows it. */
 const NAME_SUFFIX_PATTERN = /\.(?:COM|CO|NET|ORG|IO).*$| (?:PTY|LTD|INC|LLC)\b.*$/;

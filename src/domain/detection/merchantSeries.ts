@@ -1,17 +1,23 @@
+import type { Cadence } from '../debit';
+import type { ClassifiedTransaction } from './classification';
 import { findStableReferences, isCollection } from './references';
 import { findCadence, isFortnightly } from './rhythm';
 import { excludeSeries, splitCharges, type Charges, type Series } from './series';
 import { completeSeries } from './seriesJoining';
 import { searchForSeries } from './seriesSearch';
 
+/** Without a type word, the stable number on a weekly charge can be a shop's branch number. */
+function isUnderContract({ wording }: ClassifiedTransaction, cadence: Cadence): boolean {
+  if (wording.kind !== 'unstated') return wording.kind === 'debitOrder';
+  return cadence !== 'weekly' && !wording.hasShoppingWord;
+}
+
 /** Finds the series among `charges` that share one stable reference. */
 function findReferencedSeries(charges: Charges, ledgerEndDayNumber: number): Series[] {
-  const isContract = charges.some(
-    ({ wording }) =>
-      wording.kind === 'debitOrder' || (wording.kind === 'unstated' && !wording.hasShoppingWord),
-  );
-  const cadence = isContract ? findCadence(charges, true) : null;
-  if (cadence) return [{ cadence, charges }];
+  const cadence = findCadence(charges, true);
+  if (cadence && charges.some((charge) => isUnderContract(charge, cadence))) {
+    return [{ cadence, charges }];
+  }
   return isFortnightly(charges) ? [] : searchForSeries(charges, ledgerEndDayNumber);
 }
 

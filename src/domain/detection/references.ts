@@ -3,39 +3,35 @@ import { getLastItem, type Charges } from './series';
 
 /** A code that repeats sooner is a batch number, or belongs to one re-presented collection. */
 const MIN_STABLE_SPAN_DAYS = 5;
-const MIN_CONTRACT_REFERENCE_LENGTH = 6;
+const LONG_REFERENCE_PATTERN = /[A-Z\d]\d{5}/;
 /** The banks' short name has 10 characters; some exports give a little more. */
 const MAX_SHORT_NAME_LENGTH = 16;
 
-/** Maps each charge to its code that repeats most often in `charges`, if one repeats. */
+/**
+ * Maps each charge to its first code that recurs in `charges`, if it has one. A contract number
+ * comes first; a later code can be a product code that several contracts share.
+ */
 export function findStableReferences(charges: Charges): Map<ClassifiedTransaction, string> {
-  const usageByCode = new Map<string, { repeatCount: number; lastDayNumber: number }>();
+  const firstDayNumberByCode = new Map<string, number>();
+  const stableCodes = new Set<string>();
   const codedCharges = charges.filter((charge) => charge.reference !== null);
   for (const { codes, dayNumber } of codedCharges) {
     for (const code of codes) {
-      const usage = usageByCode.get(code);
-      if (!usage) usageByCode.set(code, { repeatCount: 0, lastDayNumber: dayNumber });
-      else if (dayNumber - usage.lastDayNumber >= MIN_STABLE_SPAN_DAYS) {
-        usageByCode.set(code, { repeatCount: usage.repeatCount + 1, lastDayNumber: dayNumber });
-      }
+      const firstDayNumber = firstDayNumberByCode.get(code);
+      if (firstDayNumber === undefined) firstDayNumberByCode.set(code, dayNumber);
+      else if (dayNumber - firstDayNumber >= MIN_STABLE_SPAN_DAYS) stableCodes.add(code);
     }
   }
 
   const references = new Map<ClassifiedTransaction, string>();
   for (const charge of codedCharges) {
-    let highestCount = 0;
-    for (const code of charge.codes) {
-      const repeatCount = usageByCode.get(code)?.repeatCount ?? 0;
-      if (repeatCount > highestCount) {
-        highestCount = repeatCount;
-        references.set(charge, code);
-      }
-    }
+    const reference = charge.codes.find((code) => stableCodes.has(code));
+    if (reference !== undefined) references.set(charge, reference);
   }
   return references;
 }
 
-/** Returns the latest reference that repeats in `charges`, or the reference of a lone date. */
+/** Returns the latest reference that repeats in `charges`, or else one that they all share. */
 export function selectReference(charges: Charges): string | null {
   const stableReferences = [...findStableReferences(charges).values()];
   if (stableReferences.length > 0) return getLastItem(stableReferences);
@@ -49,7 +45,7 @@ export function readsAsDebitOrder({ wording, codes }: ClassifiedTransaction): bo
   return (
     !wording.hasShoppingWord &&
     wording.normalizedKey.length <= MAX_SHORT_NAME_LENGTH &&
-    codes.some((code) => code.length >= MIN_CONTRACT_REFERENCE_LENGTH)
+    codes.some((code) => LONG_REFERENCE_PATTERN.test(code))
   );
 }
 

@@ -15,6 +15,7 @@ type AmountPoints = Record<AmountRelation, number>;
 const AMOUNT_POINTS = {
   bill: { samePrice: 3, sameRoundAmount: 1, near: 1, changed: 0.5, unrelated: 0.5 },
   card: { samePrice: 3, sameRoundAmount: 1, near: 1, changed: 0.25, unrelated: -1 },
+  cardAmongPurchases: { samePrice: 3, sameRoundAmount: 1, near: 1, changed: -0.25, unrelated: -1 },
   menu: { samePrice: 1, sameRoundAmount: 0.5, near: 0.5, changed: -1, unrelated: -1 },
   weekly: { samePrice: 1, sameRoundAmount: 0.5, near: 0.25, changed: -1, unrelated: -1 },
 } satisfies Record<string, AmountPoints>;
@@ -56,7 +57,8 @@ export function createEvidenceContext(
 function selectAmountPoints({ charges, cadence }: Series, context: EvidenceContext): AmountPoints {
   if (cadence === 'weekly') return AMOUNT_POINTS.weekly;
   if (context.hasMenuPrices) return AMOUNT_POINTS.menu;
-  return getLastItem(charges).wording.kind === 'card' ? AMOUNT_POINTS.card : AMOUNT_POINTS.bill;
+  if (getLastItem(charges).wording.kind !== 'card') return AMOUNT_POINTS.bill;
+  return context.purchases.length > 0 ? AMOUNT_POINTS.cardAmongPurchases : AMOUNT_POINTS.card;
 }
 
 function scoreLinks(links: readonly Link[], series: Series, context: EvidenceContext): number {
@@ -92,8 +94,9 @@ export function hasEnoughEvidence(series: Series, context: EvidenceContext): boo
   const { charges, cadence } = series;
   const { purchases, ledgerEndDayNumber } = context;
   const lastCharge = getLastItem(charges);
-  // Without a type word, many other charges show that the long number is a till slip's.
-  const isUntypedContract = isCollection(lastCharge) && purchases.length <= charges.length;
+  // Without a type word, frequent or many other charges show that the number is a till slip's.
+  const isUntypedContract =
+    isCollection(lastCharge) && cadence !== 'weekly' && purchases.length <= charges.length;
   if (lastCharge.wording.kind === 'debitOrder' || isUntypedContract) return true;
 
   const links = listLinks(series);

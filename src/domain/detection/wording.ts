@@ -7,13 +7,12 @@ import {
   CARD_TOWN_PATTERN,
   CASH_OR_PREPAID_PATTERN,
   DEBIT_ORDER_PATTERN,
-  FEE_PATTERN,
+  ITEM_FEE_PATTERN,
   LEADING_FILLER_PATTERN,
   OWN_PAYMENT_PATTERN,
   REFERENCE_LABELS,
   RETURN_PATTERN,
   SHOPPING_PATTERN,
-  THIRD_PARTY_FEE_PATTERN,
   TYPE_PHRASES_PATTERN,
 } from './vocabulary';
 
@@ -41,15 +40,9 @@ const MONTH_PATTERN = new RegExp(`(?:^| )(?:${MONTH_NAMES})(?= |$)`, 'g');
 const BUREAU_PATTERN = new RegExp(`(?:^| )(${BUREAU_NAMES})(?= |$)`);
 const TRAILING_LABELS_PATTERN = new RegExp(`(?:(?:^| )(?:${REFERENCE_LABELS}))+$`);
 
-function isBankFee(template: string): boolean {
-  if (template.startsWith('FEE ')) return true;
-  if (!FEE_PATTERN.test(template) || THIRD_PARTY_FEE_PATTERN.test(template)) return false;
-  const isCollection = DEBIT_ORDER_PATTERN.test(template) && template.includes(BOUNDARY);
-  return !isCollection || FEE_PATTERN.test(template.split(` ${BOUNDARY}`)[0] ?? '');
-}
-
 function detectKind(template: string): TransactionKind {
-  if (isBankFee(template)) return ACCOUNT_FEE_PATTERN.test(template) ? 'accountFee' : 'itemFee';
+  if (ACCOUNT_FEE_PATTERN.test(template)) return 'accountFee';
+  if (ITEM_FEE_PATTERN.test(template)) return 'itemFee';
   if (DEBIT_ORDER_PATTERN.test(template)) return 'debitOrder';
   if (CASH_OR_PREPAID_PATTERN.test(template)) return 'cashOrPrepaid';
   if (CARD_PATTERN.test(template)) return 'card';
@@ -82,7 +75,7 @@ function findFirstName(template: string): string | undefined {
 }
 
 function extractName(template: string, kind: TransactionKind): string {
-  if (kind === 'accountFee') return ACCOUNT_FEE_PATTERN.exec(template)?.[0] ?? '';
+  if (kind === 'accountFee') return ACCOUNT_FEE_PATTERN.exec(template)?.[1] ?? '';
   const untypedTemplate = template.replace(TYPE_PHRASES_PATTERN, ` ${BOUNDARY}`);
   const name = findFirstName(
     untypedTemplate.replace(BUREAU_PATTERN, ` ${BOUNDARY}`).replace(MONTH_PATTERN, ` ${BOUNDARY}`),
@@ -96,7 +89,7 @@ function extractName(template: string, kind: TransactionKind): string {
   return BUREAU_PATTERN.exec(template)?.[1] ?? '';
 }
 
-export function getNameStem(normalizedKey: string): string {
+function getNameStem(normalizedKey: string): string {
   const [firstWord = '', secondWord = ''] = normalizedKey.replace(/['-]/g, '').split(/[ .]/);
   const leadingWord =
     firstWord.length < MIN_READABLE_NAME_LENGTH ? firstWord + secondWord : firstWord;

@@ -8,6 +8,7 @@ import {
   MONTHS_PER_YEAR,
   getDayNumberInMonth,
   getDayNumberInWeek,
+  getDayOfMonth,
   getMonth,
 } from './dayNumbers';
 
@@ -24,8 +25,16 @@ export const PERIOD_DAYS: Record<Cadence, { mean: number; min: number; max: numb
   annual: { mean: MEAN_DAYS_PER_YEAR, min: 350, max: 380 },
 };
 
-/** A charge later than this after November's due date is December's, collected early. */
-const MAX_LATE_DAYS_BEFORE_DECEMBER = 10;
+/** Collectors bring the late December run forward to these days, before the holidays. */
+const EARLY_DECEMBER_DAYS = { first: 8, last: 24 };
+/** An early December charge later than this after the previous one pays for a new period. */
+export const MAX_LATE_DAYS_IN_DECEMBER = 10;
+
+export function isEarlyDecember(dayNumber: number): boolean {
+  if (getMonth(dayNumber) !== DECEMBER) return false;
+  const dayOfMonth = getDayOfMonth(dayNumber);
+  return dayOfMonth >= EARLY_DECEMBER_DAYS.first && dayOfMonth <= EARLY_DECEMBER_DAYS.last;
+}
 
 export function getSchedule(debit: DebitPattern): Schedule | null {
   const { cadence, dueDay, dueMonth, shiftRule } = debit;
@@ -63,8 +72,8 @@ export function findChargedPeriodIndex(schedule: Schedule, dayNumber: number): n
   }
   const isEarlyDecemberRun =
     schedule.cadence === 'monthly' &&
-    getMonth(dayNumber) === DECEMBER &&
+    isEarlyDecember(dayNumber) &&
     getMonth(getDueDayNumber(schedule, nearestIndex + 1)) === DECEMBER &&
-    dayNumber - getDueDayNumber(schedule, nearestIndex) > MAX_LATE_DAYS_BEFORE_DECEMBER;
+    dayNumber - getDueDayNumber(schedule, nearestIndex) > MAX_LATE_DAYS_IN_DECEMBER;
   return isEarlyDecemberRun ? nearestIndex + 1 : nearestIndex;
 }

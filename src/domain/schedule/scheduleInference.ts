@@ -1,7 +1,7 @@
-import { SHIFT_RULES, type Cadence, type ShiftRule } from '../debit';
-import { DECEMBER, getDayOfMonth, getIsoWeekday, getMonth } from './dayNumbers';
+import { SHIFT_RULES, type Cadence, type DebitKind, type ShiftRule } from '../debit';
 import { applyShiftRule } from './businessDays';
-import { findNearestPeriodIndex, getDueDayNumber, type Schedule } from './periods';
+import { getDayOfMonth, getIsoWeekday, getMonth } from './dayNumbers';
+import { findNearestPeriodIndex, getDueDayNumber, isEarlyDecember, type Schedule } from './periods';
 
 const MAX_REPLAYED_CHARGES = 14;
 /** Candidate due days come from this many of the latest charges. */
@@ -12,8 +12,8 @@ const LAST_DAY_OF_MONTH = 31;
 
 /** Each charge weighs this much of the one after it, so that a new due day takes over. */
 const RECENCY_DECAY = 0.88;
-/** Collectors run early before the holidays, so these days of December say little. */
-const EARLY_DECEMBER = { firstDay: 8, lastDay: 24, weight: 0.5 };
+/** A charge in early December may have been brought forward, so it says less. */
+const EARLY_DECEMBER_WEIGHT = 0.5;
 
 // A charge off its expected day costs 1 or more. The costs below only break ties.
 const COST_PER_DAY_OFF = 0.25;
@@ -34,13 +34,11 @@ interface WeightedCharge {
 
 function weighCharges(dayNumbers: readonly number[]): WeightedCharge[] {
   return dayNumbers.map((dayNumber, index) => {
-    const dayOfMonth = getDayOfMonth(dayNumber);
-    const isEarlyDecember =
-      getMonth(dayNumber) === DECEMBER &&
-      dayOfMonth >= EARLY_DECEMBER.firstDay &&
-      dayOfMonth <= EARLY_DECEMBER.lastDay;
     const recency = RECENCY_DECAY ** (dayNumbers.length - 1 - index);
-    return { dayNumber, weight: recency * (isEarlyDecember ? EARLY_DECEMBER.weight : 1) };
+    return {
+      dayNumber,
+      weight: recency * (isEarlyDecember(dayNumber) ? EARLY_DECEMBER_WEIGHT : 1),
+    };
   });
 }
 
@@ -96,11 +94,17 @@ function calculateCost(
  * Returns the due day and shift rule that best explain `dayNumbers`, which holds one charge per
  * period in ascending order and is not empty.
  */
-export function inferSchedule(cadence: Cadence, dayNumbers: readonly number[]): Schedule {
+export function inferSchedule(
+  cadence: Cadence,
+  dayNumbers: readonly number[],
+  kind: DebitKind,
+): Schedule {
   const charges = weighCharges(dayNumbers.slice(-MAX_REPLAYED_CHARGES)).reverse();
   const candidates = listCandidates(cadence, dayNumbers);
   let best = { schedule: createSchedule(cadence, charges[0]?.dayNumber ?? 0), cost: Infinity };
-  for (const shiftRule of SHIFT_RULES) {
+  // The debit order system is closed on Sundays and public holidays.
+  const shiftRules = SHIFT_RULES.filter((rule) => kind !== 'debitOrder' || rule !== 'runsOnAnyDay');
+  for (const shiftRule of shiftRules) {
     for (const candidate of candidates) {
       const schedule = { ...candidate, shiftRule };
       const cost = calculateCost(schedule, charges, best.cost);

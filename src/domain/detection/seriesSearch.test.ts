@@ -1,0 +1,191 @@
+import {
+  MONTHLY_DATES,
+  buildLedgerEnd,
+  buildOutflow,
+  buildOutflows,
+  detectInRows,
+  listDatesEvery,
+  listMonthlyDates,
+} from '../../../test/detection/ledgerBuilder';
+
+const STORE = 'POS PURCHASE APPBAY';
+const TWO_MONTHS = MONTHLY_DATES.slice(1);
+
+const summarizeDebits = (debits) =>
+  debits.map(
+    ({ cadence, lastAmountCents, transactionIds }) =>
+      `${transactionIds.length} ${cadence} ${lastAmountCents}`,
+  );
+
+describe('recurring charges without a contract reference', () => {
+  test.each([
+    ['a card subscription seen twice', buildOutflows(STORE, 64.99, TWO_MONTHS), '2 monthly 6499'],
+    [
+      'a dollar subscription seen twice',
+      buildOutflows(STORE, [181.2, 186.05], TWO_MONTHS),
+      '2 monthly 18605',
+    ],
+    [
+      'a subscription that doubles its price',
+      buildOutflows(STORE, [49.99, 49.99, 99.99, 99.99], listMonthlyDates('2026-01-12', 4)),
+      '4 monthly 9999',
+    ],
+    [
+      'a subscription billed twice in one day',
+      buildOutflows(STORE, 64.99, [...MONTHLY_DATES, '2026-03-12']),
+      '4 monthly 6499',
+    ],
+    [
+      'a yearly card subscription',
+      buildOutflows(STORE, 899, ['2025-03-10', '2026-03-11']),
+      '2 annual 89900',
+    ],
+    [
+      'a weekly box',
+      buildOutflows('Veggie Crate', 289, listDatesEvery(7, '2026-01-07', 4)),
+      '4 weekly 28900',
+    ],
+    ['rent', buildOutflows('Rent', 8500), '3 monthly 850000'],
+    ['a variable bill', buildOutflows('Harbour Water', [412.3, 905.1, 633.75]), '3 monthly 63375'],
+    [
+      'the account fee',
+      buildOutflows('#MONTHLY ACCOUNT FEE', [65, 75], TWO_MONTHS),
+      '2 monthly 7500',
+    ],
+  ])('%s is found', async (_, rows, expectedSummary) => {
+    expect(summarizeDebits(await detectInRows(rows))).toEqual([expectedSummary]);
+  });
+
+  test('two plans are found among one-off purchases at their merchant', async () => {
+    const debits = await detectInRows(
+      buildOutflows(STORE, 14.99, TWO_MONTHS),
+      buildOutflows(STORE, 59.99, ['2026-01-29', '2026-03-02']),
+      buildOutflows(STORE, [419.99, 149.99], ['2026-01-24', '2026-03-02']),
+    );
+    expect(summarizeDebits(debits)).toEqual(['2 monthly 1499', '2 monthly 5999']);
+  });
+
+  test('two plans at one price are two debits', async () => {
+    const debits = await detectInRows(
+      buildOutflows(STORE, 59.99),
+      buildOutflows(STORE, 59.99, listMonthlyDates('2026-01-20', 3)),
+    );
+    expect(debits.map((debit) => debit.dueDay)).toEqual([12, 20]);
+  });
+
+  test('a new price joins its subscription among one-off purchases', async () => {
+    const debits = await detectInRows(
+      buildOutflows(STORE, [59.99, 59.99, 59.99, 69.99], listMonthlyDates('2026-01-12', 4)),
+      buildOutflows(STORE, [419.99, 249.99], ['2026-01-24', '2026-04-02']),
+    );
+    expect(summarizeDebits(debits)).toEqual(['4 monthly 6999']);
+  });
+
+  test('a dollar subscription is found among purchases in its price range', async () => {
+    const dates = listMonthlyDates('2025-01-12', 14);
+    const purchaseDates = listDatesEvery(43, '2025-01-20', 9);
+    const debits = await detectInRows(
+      buildOutflows(
+        STORE,
+        dates.map((_, index) => 150 + index * 4),
+        dates,
+      ),
+      buildOutflows(
+        STORE,
+        [210, 199.5, 188.5, 141, 144, 152.5, 160.5, 168.5, 176.5],
+        purchaseDates,
+      ),
+    );
+    expect(summarizeDebits(debits)).toEqual(['14 monthly 20200']);
+  });
+
+  test('a bill is found beside a shop whose name starts alike', async () => {
+    const shopDates = listDatesEvery(9, '2026-01-03', 20);
+    const debits = await detectInRows(
+      buildOutflows(
+        'Harbour Water',
+        [412, 505, 633, 480, 590, 455, 610, 530, 470],
+        listMonthlyDates('2026-01-12', 9),
+      ),
+      buildOutflows(
+        'Harbour Books',
+        shopDates.map((_, index) => 90 + ((index * 211) % 700)),
+        shopDates,
+      ),
+    );
+    expect(debits.map((debit) => debit.merchantName)).toEqual(['Harbour Water']);
+  });
+});
+
+describe('spending that is not a debit', () => {
+  const weeklyDates = listDatesEvery(7, '2025-01-04', 52);
+  const habitDates = listMonthlyDates('2026-01-01', 4).flatMap((firstDate) =>
+    ['02', '05', '06', '11', '12', '16', '19', '20'].map((day) => firstDate.slice(0, 8) + day),
+  );
+
+  test.each([
+    [
+      'three weekly grocery trips',
+      buildOutflows('POS PURCHASE GREENLEAF', [620.4, 603.15, 1340], weeklyDates.slice(0, 3)),
+    ],
+    [
+      'a year of weekly grocery trips',
+      buildOutflows(
+        'Greenleaf',
+        weeklyDates.map((_, index) => 700 + ((index * index * 37) % 500)),
+        weeklyDates,
+      ),
+    ],
+    ['a monthly bulk shop by card', buildOutflows('POS PURCHASE BULKWAY', [1820, 2975.5, 2210.9])],
+    [
+      'weekly trips to a numbered branch',
+      buildOutflows('GREENLEAF 004412', [620.4, 803.15, 540, 910.3], weeklyDates.slice(0, 4)),
+    ],
+    ['a same-price habit', buildOutflows('DAILY GRIND', 36, habitDates)],
+    ['weekly parking', buildOutflows('POS PURCHASE HARBOUR PARKING', 15, weeklyDates.slice(0, 6))],
+    [
+      'a round amount of fuel a month apart',
+      buildOutflows(
+        'POS PURCHASE MOTORSTOP',
+        [500, 431.2, 500, 612.8],
+        ['2026-02-12', '2026-02-25', '2026-03-12', '2026-03-14'],
+      ),
+    ],
+    ['monthly cash', buildOutflows('ATM WITHDRAWAL PAARL', 1000)],
+    ['monthly airtime', buildOutflows('AIRTIME DEBIT 0600000000', 99)],
+    ['the fee that follows a subscription', buildOutflows('#INT PYMT FEE-69.99 Tuneb', 1.75)],
+    [
+      'two unlike payments a month apart',
+      buildOutflows('IB PAYMENT TO SIPHO', [300, 1250], TWO_MONTHS),
+    ],
+    [
+      'a fortnightly payment',
+      buildOutflows('IB PAYMENT TO SIPHO', 420, listDatesEvery(14, '2026-01-09', 8)),
+    ],
+    [
+      'an old pair at one price among purchases',
+      [
+        ...buildOutflows(STORE, [64.99, 64.99, 310], [...TWO_MONTHS, '2026-05-30']),
+        buildLedgerEnd('2026-12-01'),
+      ],
+    ],
+  ])('%s is not listed', async (_, rows) => {
+    expect(await detectInRows(rows)).toEqual([]);
+  });
+
+  test('a subscription is found among 20,000 purchases under its name stem', async () => {
+    const dates = listDatesEvery(1, '2024-01-01', 1000);
+    const purchases = Array.from({ length: 20_000 }, (_, index) =>
+      buildOutflow(
+        dates[index % 1000],
+        'POS PURCHASE RIDEGO TRIP',
+        30 + ((index * 7919) % 30_011) / 100,
+      ),
+    );
+    const debits = await detectInRows(
+      purchases,
+      buildOutflows('POS PURCHASE RIDEGO PASS', 449.99, listMonthlyDates('2024-01-12', 30)),
+    );
+    expect(summarizeDebits(debits)).toEqual(['30 monthly 44999']);
+  });
+});
