@@ -26,6 +26,13 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Metro reads these packages' sources. In their CommonJS builds, worklets capture whole modules.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setUpReactNative.ts'],
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/expo/*.test.ts'],

@@ -5,7 +5,7 @@ import path from 'node:path';
 const PORT = 8091;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-function findChromium() {
+function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = directories.flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),

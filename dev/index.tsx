@@ -6,6 +6,11 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { createPreviewServices } from './previewServices';
 import { StandInPanel } from './StandInPanel';
 
+// A phone draws no focus ring around a text field, and its switch has a white thumb.
+const PHONE_APPEARANCE_CSS = `
+  input, textarea { outline: none }
+  div:has(+ input[role='switch']) { background-color: white !important }`;
+
 const servicesPromise = createPreviewServices();
 
 function Preview(): ReactElement {
@@ -13,6 +18,7 @@ function Preview(): ReactElement {
   return (
     <>
       <App services={services} TimePicker={BrowserTimePicker} />
+      <style>{PHONE_APPEARANCE_CSS}</style>
       <StandInPanel services={services} />
     </>
   );

@@ -1,5 +1,5 @@
 import { test } from '../previewPage';
-import { createMonthlyRows, createStatement } from '../statements';
+import { createMonthlyRows, createStatement } from '../../test/statementSamples';
 
 test.beforeEach(({ app }) => app.completeOnboarding());
 

@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../previewPage';
-import { createCsv, createMonthlyRows, createStatement, GYM_STATEMENT } from '../statements';
+import {
+  createCsv,
+  createMonthlyRows,
+  createStatement,
+  GYM_STATEMENT,
+} from '../../test/statementSamples';
 
 const createShopRows = (prefix: string, rowCount: number) =>
   Array.from({ length: rowCount }, (_, index) => {
@@ -64,7 +69,7 @@ test('choosing columns', async ({ app }) => {
 test('reading and saving', async ({ app, page }) => {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', { rate: 3 });
-  await app.chooseFile(createStatement(...createShopRows('SHOP', 95_000)));
+  await app.chooseFile(createStatement(createShopRows('SHOP', 95_000).join('\n')));
   await expect(app.getText('Reading your statement')).toBeVisible();
   await app.captureScreenshot('import-reading', 0);
   await app.confirmImport();

@@ -1,5 +1,5 @@
 import { test } from '../previewPage';
-import { CROWDED_STATEMENT } from '../statements';
+import { CROWDED_STATEMENT } from '../../test/statementSamples';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },

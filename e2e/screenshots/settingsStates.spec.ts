@@ -1,3 +1,5 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
 import { test } from '../previewPage';
 
 test('launch failures', async ({ app, page }) => {
@@ -10,10 +12,15 @@ test('launch failures', async ({ app, page }) => {
   await app.captureScreenshot('launch-database-failed', 2000);
 });
 
-test('the splash', async ({ app, page }) => {
+test('the splash', async ({ page }) => {
+  // The splash stays while the fonts are pending. Playwright's own screenshot would wait for them.
   await page.route('**/*.ttf', () => undefined);
   await page.reload({ waitUntil: 'domcontentloaded' });
-  await app.captureScreenshot('launch-splash', 2000);
+  await page.getByLabel('Wagter is starting').waitFor();
+  const session = await page.context().newCDPSession(page);
+  const { data } = await session.send('Page.captureScreenshot');
+  await mkdir('screenshots/390x844', { recursive: true });
+  await writeFile('screenshots/390x844/launch-splash.png', data, 'base64');
 });
 
 test('permission and editors', async ({ app }) => {

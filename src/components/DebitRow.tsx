@@ -8,7 +8,9 @@ import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { FLAG_PRESENTATIONS } from './flagPresentation';
 import { Column, Row } from './Stack';
+import { SwipeRow, type SwipeAction } from './SwipeRow';
 import { Monogram } from './Tile';
+import { Touchable } from './Touchable';
 
 interface DebitRowProps {
   merchantName: string;
@@ -16,27 +18,40 @@ interface DebitRowProps {
   caption: string;
   amountCaption?: string;
   flags?: readonly Flag[];
+  onPress: () => void;
+  swipeAction?: SwipeAction;
 }
 
-/** A debit in a list. The caller makes it tappable. */
 export function DebitRow({
   merchantName,
   amountCents,
   caption,
   amountCaption,
   flags = [],
+  onPress,
+  swipeAction,
 }: DebitRowProps): ReactElement {
-  return (
+  const amountText = formatRand(amountCents);
+  const label = [
+    merchantName,
+    amountText,
+    caption,
+    amountCaption,
+    ...flags.map(({ title }) => title),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const content = (
     <Row align="flex-start" style={styles.row}>
       <Monogram name={merchantName} />
       <Column fill>
-        <Row gap={8} align="flex-start">
+        <Row gap={8} rowGap={0} align="flex-start" wrap>
           <AppText variant="strong" numberOfLines={2} style={styles.name}>
             {merchantName}
           </AppText>
-          <AppText variant="amount">{formatRand(amountCents)}</AppText>
+          <AppText variant="amount">{amountText}</AppText>
         </Row>
-        <Row gap={0} justify="space-between" wrap style={styles.captions}>
+        <Row gap={8} rowGap={0} justify="space-between" wrap>
           <AppText variant="caption">{caption}</AppText>
           {amountCaption && <AppText variant="caption">{amountCaption}</AppText>}
         </Row>
@@ -50,11 +65,20 @@ export function DebitRow({
       </Column>
     </Row>
   );
+  return swipeAction ? (
+    <SwipeRow accessibilityLabel={label} onPress={onPress} action={swipeAction}>
+      {content}
+    </SwipeRow>
+  ) : (
+    <Touchable aria-label={label} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: metrics.cardPadding, paddingVertical: 11 },
-  name: { flex: 1 },
-  captions: { columnGap: 8 },
+  // The amount wraps below a name that would have less room than this.
+  name: { flexGrow: 1, flexBasis: 110 },
   chips: { marginTop: 5 },
 });

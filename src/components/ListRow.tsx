@@ -45,7 +45,7 @@ export function ListRow({
   ...frameProps
 }: ListRowProps): ReactElement {
   return (
-    <RowFrame {...frameProps}>
+    <RowFrame aria-label={subtitle ? `${title}, ${subtitle}` : title} {...frameProps}>
       {leading}
       <Column fill>
         <AppText variant="strong" color={titleColor}>

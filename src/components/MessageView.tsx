@@ -21,11 +21,11 @@ export function MessageView({ picture, title, message, children }: MessageViewPr
   return (
     <Column gap={8} style={styles.frame}>
       {picture}
-      <AppText variant="headline" align="center" role="heading">
+      <AppText variant="headline" align="center" role="heading" style={styles.text}>
         {title}
       </AppText>
       {message && (
-        <AppText color={colors.textSecondary} align="center">
+        <AppText color={colors.textSecondary} align="center" style={styles.text}>
           {message}
         </AppText>
       )}
@@ -48,5 +48,6 @@ export function GlowingIcon({ icon, color }: { icon: LucideIcon; color: string }
 
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: 420, alignSelf: 'center', paddingBottom: 4 },
+  text: { maxWidth: 320, alignSelf: 'center' },
   actions: { marginTop: 12 },
 });

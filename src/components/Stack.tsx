@@ -5,6 +5,8 @@ import { metrics } from '../theme/metrics';
 
 interface StackProps extends ViewProps {
   gap?: number;
+  /** The gap between wrapped lines of a row. Defaults to `gap`. */
+  rowGap?: number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the remaining space of its parent. */
@@ -14,6 +16,7 @@ interface StackProps extends ViewProps {
 
 export function Column({
   gap = 0,
+  rowGap = gap,
   align,
   justify,
   fill,
@@ -22,7 +25,8 @@ export function Column({
   ...viewProps
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
-    gap,
+    columnGap: gap,
+    rowGap,
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,

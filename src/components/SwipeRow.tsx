@@ -12,22 +12,27 @@ import { Touchable } from './Touchable';
 const ACTION_WIDTH = 92;
 const ACTION_NAME = 'swipeAction';
 
-interface SwipeRowProps {
-  onPress: () => void;
-  actionLabel: string;
-  actionIcon: LucideIcon;
+export interface SwipeAction {
+  label: string;
+  icon: LucideIcon;
   /** Runs when the row is swiped left and released, or from a screen reader's actions menu. */
   onAction: () => void;
+}
+
+interface SwipeRowProps {
+  accessibilityLabel: string;
+  onPress: () => void;
+  action: SwipeAction;
   children: ReactNode;
 }
 
 export function SwipeRow({
+  accessibilityLabel,
   onPress,
-  actionLabel,
-  actionIcon: Icon,
-  onAction,
+  action,
   children,
 }: SwipeRowProps): ReactElement {
+  const { label: actionLabel, icon: Icon, onAction } = action;
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
 
@@ -57,6 +62,7 @@ export function SwipeRow({
       )}
     >
       <Touchable
+        aria-label={accessibilityLabel}
         onPress={() => !isSwipingRef.current && onPress()}
         accessibilityActions={[{ name: ACTION_NAME, label: actionLabel }]}
         onAccessibilityAction={({ nativeEvent }) =>

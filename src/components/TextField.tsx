@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors } from '../theme/colors';
@@ -15,9 +15,8 @@ export interface TextFieldOptions extends Pick<
 }
 
 interface TextFieldProps
-  extends
-    TextFieldOptions,
-    Pick<TextInputProps, 'value' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'> {
+  extends TextFieldOptions, Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing'> {
+  ref?: Ref<TextInput>;
   errorMessage?: string;
 }
 

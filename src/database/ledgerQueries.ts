@@ -1,13 +1,9 @@
 import type { ClassifiedTransaction } from '../domain/detection/classification';
 import type { StatementImport } from '../domain/ledger';
-import type { HashedTransaction } from '../domain/statement/types';
+import type { LedgerRow } from '../domain/statement/types';
 import { deleteRows, insertRows, updateRows } from './rows';
 import type { SqlDatabase } from './sqlDatabase';
 import { importLinksTable, importsTable, transactionsTable } from './tables';
-
-export interface LedgerRow extends HashedTransaction {
-  id: string;
-}
 
 export type ClassifiedLedgerRow = LedgerRow &
   Pick<ClassifiedTransaction, 'normalizedKey' | 'reference'>;

@@ -1,7 +1,8 @@
+import type { Period } from '../domain/calendarDate';
 import type { Charge, RecurringDebit } from '../domain/debit';
 import type { Dispute } from '../domain/dispute/types';
 import type { Flag } from '../domain/flags/types';
-import type { StatementImport, StatementPeriod } from '../domain/ledger';
+import type { StatementImport } from '../domain/ledger';
 import type { Seal } from '../domain/seals';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import { selectRows } from './rows';
@@ -19,7 +20,7 @@ import {
 export interface Snapshot {
   settings: Settings;
   imports: StatementImport[];
-  statementPeriod: StatementPeriod | null;
+  statementPeriod: Period | null;
   /** Distinct calendar months that hold a transaction. */
   monthCount: number;
   /** Without the deleted ones. */
@@ -59,9 +60,9 @@ function readCharges(database: SqlDatabase): Charge[] {
     .map((row) => ({ ...row, isReturned: row.isReturned === 1 }));
 }
 
-function readStatementPeriod(database: SqlDatabase): StatementPeriod | null {
+function readStatementPeriod(database: SqlDatabase): Period | null {
   // SQLite answers MIN or MAX from the index only when it is alone in its query.
-  const [period] = database.getAllSync<StatementPeriod>(
+  const [period] = database.getAllSync<Period>(
     `SELECT (SELECT MIN(date) FROM transactions) AS firstDate,
             (SELECT MAX(date) FROM transactions) AS lastDate
      WHERE firstDate IS NOT NULL`,

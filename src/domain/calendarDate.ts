@@ -6,6 +6,12 @@ export type CalendarDate = string;
 /** An instant in ISO 8601, as `Date.prototype.toISOString` writes it. */
 export type Timestamp = string;
 
+/** Both dates are inclusive. */
+export interface Period {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+}
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the device's time zone. */

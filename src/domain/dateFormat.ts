@@ -5,6 +5,7 @@ import {
   toCalendarDate,
   toLocalDate,
   type CalendarDate,
+  type Period,
   type Timestamp,
 } from './calendarDate';
 
@@ -48,12 +49,6 @@ export function formatOrdinalDay(dayOfMonth: number): string {
 }
 
 /** Formats as "9 Jan 2026 to 8 Jan 2027". */
-export function formatDateRange({
-  firstDate,
-  lastDate,
-}: {
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
-}): string {
+export function formatDateRange({ firstDate, lastDate }: Period): string {
   return `${formatDayMonthYear(firstDate)} to ${formatDayMonthYear(lastDate)}`;
 }

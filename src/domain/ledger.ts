@@ -37,8 +37,3 @@ export interface ImportLink {
   description: string | null;
   hash: string | null;
 }
-
-export interface StatementPeriod {
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
-}

@@ -5,8 +5,8 @@ import {
   insertImport,
   readLedger,
   readLedgerWithoutImport,
-  type LedgerRow,
 } from '../database/ledgerQueries';
+import type { Period } from '../domain/calendarDate';
 import type { ProgressReporter } from '../domain/chunks';
 import {
   classifyTransactions,
@@ -14,13 +14,13 @@ import {
 } from '../domain/detection/classification';
 import { detectDebits } from '../domain/detection/debitDetection';
 import { describeWatchlistChanges, type WatchlistChanges } from '../domain/importSummary';
-import type { StatementPeriod } from '../domain/ledger';
 import type { SealId } from '../domain/seals';
 import { matchSavedTransactions } from '../domain/statement/duplicateMatching';
 import { hashTransactions } from '../domain/statement/transactionHash';
 import type {
   ColumnMap,
-  HashedTransaction,
+  DuplicateMatch,
+  LedgerRow,
   SkippedRow,
   StatementReading,
 } from '../domain/statement/types';
@@ -29,13 +29,9 @@ import { commitChange } from './commitChange';
 import type { AppThunk } from './store';
 
 /** What saving a reading would do. Preparing one changes nothing. */
-export interface ImportPlan {
-  period: StatementPeriod;
+export interface ImportPlan extends DuplicateMatch {
+  period: Period;
   skippedRows: SkippedRow[];
-  newTransactions: HashedTransaction[];
-  /** The file's already imported rows, each with the id of the saved transaction. */
-  matchedRows: LedgerRow[];
-  isPossiblyOtherAccount: boolean;
 }
 
 export interface ImportSummary extends WatchlistChanges {
@@ -54,13 +50,11 @@ export function planImport(
     const { period, skippedRows, problem } = reading;
     if (problem || !period) return null;
     const transactions = await hashTransactions(reading.transactions, reportProgress);
-    const { newTransactions, matchedTransactionIds, isPossiblyOtherAccount } =
-      matchSavedTransactions(transactions, readLedger(getDatabase()));
-    const newHashes = new Set(newTransactions.map(({ hash }) => hash));
-    const matchedRows = transactions
-      .filter(({ hash }) => !newHashes.has(hash))
-      .map((row, index) => ({ ...row, id: matchedTransactionIds[index] ?? '' }));
-    return { period, skippedRows, newTransactions, matchedRows, isPossiblyOtherAccount };
+    return {
+      period,
+      skippedRows,
+      ...matchSavedTransactions(transactions, readLedger(getDatabase())),
+    };
   };
 }
 

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { Button, type ButtonVariant } from '../Button';
@@ -25,9 +26,21 @@ export function FormSheet<Name extends string>({
   onClose,
   ...formProps
 }: FormProps<Name> & Pick<SheetProps, 'title' | 'message' | 'onClose'>): ReactElement {
+  const firstInputRef = useRef<TextInput>(null);
+  const hasFocusedRef = useRef(false);
+  const focusFirstInput = (): void => {
+    if (!hasFocusedRef.current) firstInputRef.current?.focus();
+    hasFocusedRef.current = true;
+  };
   return (
-    <Sheet title={title} message={message} onClose={onClose} isPersistent>
-      <Form {...formProps} />
+    <Sheet
+      title={title}
+      message={message}
+      onClose={onClose}
+      onOpened={focusFirstInput}
+      isPersistent
+    >
+      <Form {...formProps} firstInputRef={firstInputRef} />
     </Sheet>
   );
 }
@@ -37,7 +50,8 @@ function Form<Name extends string>({
   submitLabel = 'Save',
   submitVariant,
   onSubmit,
-}: FormProps<Name>): ReactElement {
+  firstInputRef,
+}: FormProps<Name> & { firstInputRef: Ref<TextInput> }): ReactElement {
   const [texts, setTexts] = useState<Partial<Record<Name, string>>>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const entries = fields.map(({ name, initialValue, schema, ...options }) => {
@@ -63,7 +77,7 @@ function Form<Name extends string>({
           key={name}
           {...options}
           value={text}
-          autoFocus={index === 0}
+          ref={index === 0 ? firstInputRef : undefined}
           errorMessage={hasSubmitted ? result.error?.issues[0]?.message : undefined}
           onChangeText={(newText) =>
             setTexts((previousTexts) => ({ ...previousTexts, [name]: newText }))

@@ -23,6 +23,8 @@ export interface SheetProps {
   title: string;
   message?: string;
   onClose: () => void;
+  /** Called once the sheet has slid into view. */
+  onOpened?: () => void;
   /** A drag or a tap outside does not close the sheet, so typed text is not lost by accident. */
   isPersistent?: boolean;
   children: ReactNode;
@@ -33,6 +35,7 @@ export function Sheet({
   title,
   message,
   onClose,
+  onOpened,
   isPersistent = false,
   children,
 }: SheetProps): ReactElement {
@@ -71,6 +74,7 @@ export function Sheet({
       ref={modalRef}
       // The modal also reports the end of its exit animation, after this component has unmounted.
       onDismiss={() => modalRef.current && onClose()}
+      onChange={(index) => index === 0 && onOpened?.()}
       accessible={false}
       stackBehavior="push"
       enablePanDownToClose={!isPersistent}

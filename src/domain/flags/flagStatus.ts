@@ -1,3 +1,4 @@
+import { compareStrings } from '../collections';
 import type { RecurringDebit } from '../debit';
 import { RISK_FLAG_TYPES, type Flag, type FlagType } from './types';
 
@@ -35,6 +36,10 @@ export function isFlagOpen(flag: Flag, debit: RecurringDebit): boolean {
   return debit.state !== 'disputed' || flag.type === 'chargedAfterCancel';
 }
 
+/** Orders by type, then by the most recent charge. */
 export function compareFlagUrgency(left: Flag, right: Flag): number {
-  return TYPES_BY_URGENCY.indexOf(left.type) - TYPES_BY_URGENCY.indexOf(right.type);
+  return (
+    TYPES_BY_URGENCY.indexOf(left.type) - TYPES_BY_URGENCY.indexOf(right.type) ||
+    compareStrings(right.chargeDate, left.chargeDate)
+  );
 }

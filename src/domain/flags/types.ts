@@ -1,4 +1,4 @@
-import type { CalendarDate, Timestamp } from '../calendarDate';
+import type { CalendarDate, Period, Timestamp } from '../calendarDate';
 
 /** These count in the protection score, the flag count and the seals. */
 export const RISK_FLAG_TYPES = [
@@ -43,5 +43,5 @@ export interface FlagContext {
   today: CalendarDate;
   paydayDay: number;
   /** The dates of the first and last saved transactions. */
-  statementPeriod: { firstDate: CalendarDate; lastDate: CalendarDate };
+  statementPeriod: Period;
 }

@@ -1,10 +1,8 @@
-import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { countDaysBetween, type CalendarDate, type Period } from '../calendarDate';
 import { groupBy } from '../collections';
 
-import { findPeriod, isInPeriod, type Period } from './period';
-import type { DuplicateMatch, HashedTransaction, StatementTransaction } from './types';
-
-type SavedTransaction = HashedTransaction & { id: string };
+import { findPeriod, isInPeriod } from './period';
+import type { DuplicateMatch, HashedTransaction, LedgerRow, StatementTransaction } from './types';
 
 /** Fewer matches by date and amount can be coincidences. */
 const MIN_REWORDED_MATCH_COUNT = 5;
@@ -23,7 +21,7 @@ function listDistinctDates(transactions: readonly StatementTransaction[]): Calen
   return [...new Set(transactions.map(({ date }) => date))].sort();
 }
 
-function findImportedPeriods(savedTransactions: readonly SavedTransaction[]): Period[] {
+function findImportedPeriods(savedTransactions: readonly LedgerRow[]): Period[] {
   const periods: Period[] = [];
   for (const date of listDistinctDates(savedTransactions)) {
     const period = periods[periods.length - 1];
@@ -39,11 +37,11 @@ function findImportedPeriods(savedTransactions: readonly SavedTransaction[]): Pe
 /** Pairs each of `transactions` with a saved one that has its key. Each is paired at most once. */
 function pairByKey(
   transactions: readonly HashedTransaction[],
-  savedTransactions: readonly SavedTransaction[],
+  savedTransactions: readonly LedgerRow[],
   getKey: (transaction: HashedTransaction) => string,
-): Map<HashedTransaction, SavedTransaction> {
+): Map<HashedTransaction, LedgerRow> {
   const savedByKey = groupBy(savedTransactions, getKey);
-  const pairs = new Map<HashedTransaction, SavedTransaction>();
+  const pairs = new Map<HashedTransaction, LedgerRow>();
   for (const transaction of transactions) {
     const savedTransaction = savedByKey.get(getKey(transaction))?.pop();
     if (savedTransaction) pairs.set(transaction, savedTransaction);
@@ -55,7 +53,7 @@ function pairByKey(
 function isSamePeriod(
   matchCount: number,
   fileTransactions: readonly HashedTransaction[],
-  savedTransactions: readonly SavedTransaction[],
+  savedTransactions: readonly LedgerRow[],
 ): boolean {
   if (matchCount < MIN_REWORDED_MATCH_COUNT) return false;
   const periods = findImportedPeriods(savedTransactions);
@@ -80,7 +78,7 @@ function spansWeeksWithin(
 /** Separates a file's new transactions from those that are saved, in the same or other wording. */
 export function matchSavedTransactions(
   fileTransactions: HashedTransaction[],
-  savedTransactions: SavedTransaction[],
+  savedTransactions: LedgerRow[],
 ): DuplicateMatch {
   const hashPairs = pairByKey(fileTransactions, savedTransactions, ({ hash }) => hash);
   const hashMatchedTransactions = new Set(hashPairs.values());
@@ -96,7 +94,7 @@ export function matchSavedTransactions(
 
   return {
     newTransactions: fileTransactions.filter((transaction) => !pairs.has(transaction)),
-    matchedTransactionIds: [...pairs.values()].map(({ id }) => id),
+    matchedRows: [...pairs].map(([transaction, { id }]) => ({ ...transaction, id })),
     // Both directions are needed: a file that fills a gap lies inside the saved period too.
     isPossiblyOtherAccount:
       pairs.size === 0 &&

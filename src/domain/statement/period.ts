@@ -1,9 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
-
-export interface Period {
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
-}
+import type { CalendarDate, Period } from '../calendarDate';
 
 /** Returns the earliest and the latest date of `items`, or null when there are none. */
 export function findPeriod(items: readonly { date: CalendarDate }[]): Period | null {

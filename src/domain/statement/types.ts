@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import type { CalendarDate, Period } from '../calendarDate';
 
 /** Zero-based column indexes. The amount is in `amount`, or split over `debit` and `credit`. */
 export interface ColumnMap {
@@ -38,6 +38,10 @@ export interface HashedTransaction extends StatementTransaction {
   hash: string;
 }
 
+export interface LedgerRow extends HashedTransaction {
+  id: string;
+}
+
 export type SkipReason = 'noAmount' | 'pending' | 'failedCollection' | 'unreadable';
 
 export interface SkippedRow {
@@ -62,7 +66,7 @@ export interface StatementReading {
   /** In file order. With an `unknownDirection` problem, unsigned amounts are shown as debits. */
   transactions: StatementTransaction[];
   skippedRows: SkippedRow[];
-  period: { firstDate: CalendarDate; lastDate: CalendarDate } | null;
+  period: Period | null;
   balanceCheck: BalanceCheck;
   problem: ReadingProblem | null;
 }
@@ -76,8 +80,8 @@ export interface FileRefusal {
 
 export interface DuplicateMatch {
   newTransactions: HashedTransaction[];
-  /** The saved transactions that the file also holds: one id per already imported row. */
-  matchedTransactionIds: string[];
+  /** The file's already imported rows, each with the id of its saved transaction. */
+  matchedRows: LedgerRow[];
   /** The file overlaps the saved period by weeks and shares no row with it. */
   isPossiblyOtherAccount: boolean;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DisputeDeadline } from '../../components/DisputeDeadline';
 import { Column, Row } from '../../components/Stack';
 import { toLocalDate } from '../../domain/calendarDate';
 import type { Cadence, Charge } from '../../domain/debit';
@@ -49,6 +50,9 @@ export function AmountCard({ item: { debit, openFlags }, charges }: AmountCardPr
             cadence={debit.cadence}
             lastBarColor={hasAmountChanged ? colors.flag : colors.link}
           />
+        )}
+        {debit.cadence === null && debit.state === 'active' && (
+          <DisputeDeadline debit={debit} chargeDate={debit.lastDate} />
         )}
         {yearlyCents > 0 && (
           <AppText variant="caption">

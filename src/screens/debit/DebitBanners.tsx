@@ -98,7 +98,7 @@ function StatusBanner({
         icon={CircleQuestionMarkIcon}
         color={colors.link}
         title="Do you know this debit?"
-        message="It has no pattern yet, so there is no forecast. If you didn’t agree to it, you have 60 days to dispute it."
+        message="It has no pattern yet, so there is no forecast. If you didn’t agree to it, dispute it as soon as you can."
       />
     );
   }

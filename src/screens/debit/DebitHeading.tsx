@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { getCadenceLabel } from '../../components/debitLabels';
@@ -9,6 +9,8 @@ import { Monogram } from '../../components/Tile';
 import { Touchable } from '../../components/Touchable';
 import type { DebitKind, RecurringDebit } from '../../domain/debit';
 import { colors } from '../../theme/colors';
+
+const MAX_TITLE_LENGTH = 28;
 
 const KIND_LABELS: Record<DebitKind, string> = {
   debitOrder: 'debit order',
@@ -27,7 +29,7 @@ export function DebitHeading({
   const cadenceLabel = getCadenceLabel(debit);
   const captionParts = [
     debit.cadence ? `${cadenceLabel} ${KIND_LABELS[debit.kind]}` : cadenceLabel,
-    debit.reference && `Ref ${debit.reference}`,
+    debit.reference && `Ref\u00A0${debit.reference}`,
   ];
   return (
     <Row gap={14}>
@@ -38,10 +40,16 @@ export function DebitHeading({
           onPress={onRename}
           style={styles.nameButton}
         >
-          <AppText variant="title" style={styles.name}>
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.name, debit.merchantName.length > MAX_TITLE_LENGTH && styles.longName]}
+          >
             {debit.merchantName}
           </AppText>
-          <PencilIcon size={16} color={colors.link} />
+          <View>
+            <PencilIcon size={16} color={colors.link} />
+          </View>
         </Touchable>
         <AppText variant="caption" selectable style={styles.caption}>
           {captionParts.filter(Boolean).join(' · ')}
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   name: { flexShrink: 1, fontSize: 24, lineHeight: 29 },
+  longName: { fontSize: 18, lineHeight: 23, letterSpacing: -0.2 },
   caption: { marginTop: -6, marginBottom: 6 },
 });

@@ -56,7 +56,7 @@ export function SendActions({ subject, body, onSent }: SendActionsProps): ReactE
   return (
     <>
       <Button label="Open in Mail" icon={MailIcon} onPress={openMail} />
-      <Row gap={32} justify="center" wrap style={{ rowGap: 0, marginBottom: -8 }}>
+      <Row gap={32} justify="center" rowGap={0} wrap style={{ marginBottom: -8 }}>
         <LinkButton label="Copy letter" icon={CopyIcon} onPress={() => copying.run()} />
         <LinkButton label="Share" icon={ShareIcon} onPress={() => sharing.run()} />
       </Row>

@@ -4,7 +4,6 @@ import { ListCard } from '../../components/Card';
 import { getCadenceLabel } from '../../components/debitLabels';
 import { DebitRow } from '../../components/DebitRow';
 import { Sheet } from '../../components/sheets/Sheet';
-import { Touchable } from '../../components/Touchable';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatCount } from '../../domain/countFormat';
 import { formatWeekdayDate } from '../../domain/dateFormat';
@@ -28,13 +27,13 @@ export function DaySheet({ date, charges, onOpenDebit, onClose }: DaySheetProps)
       {charges.length > 0 && (
         <ListCard>
           {charges.map(({ debit }) => (
-            <Touchable key={debit.id} onPress={() => onOpenDebit(debit.id)}>
-              <DebitRow
-                merchantName={debit.merchantName}
-                amountCents={debit.meanAmountCents}
-                caption={getCadenceLabel(debit)}
-              />
-            </Touchable>
+            <DebitRow
+              key={debit.id}
+              onPress={() => onOpenDebit(debit.id)}
+              merchantName={debit.merchantName}
+              amountCents={debit.meanAmountCents}
+              caption={getCadenceLabel(debit)}
+            />
           ))}
         </ListCard>
       )}

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,6 @@ import { Card } from '../../components/Card';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { Row } from '../../components/Stack';
 import { toCalendarDate, toLocalDate, type CalendarDate } from '../../domain/calendarDate';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import type { Forecast } from '../../domain/forecast';
 import { colors } from '../../theme/colors';
 import { CalendarDay } from './CalendarDay';

@@ -11,7 +11,6 @@ import { CalendarDaysIcon, FileUpIcon } from '../../components/icons';
 import { GlowingIcon, MessageView } from '../../components/MessageView';
 import { ScrollColumn, TabScreen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
-import { Touchable } from '../../components/Touchable';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatDayMonth, formatDayMonthYear, formatWeekdayDate } from '../../domain/dateFormat';
 import {
@@ -96,13 +95,12 @@ export function ForecastScreen({
       sections={splitAtPayday(forecast.charges, getNextPayday(today, paydayDay))}
       getItemKey={({ debit, date }) => `${debit.id} ${date}`}
       renderItem={({ debit, date }) => (
-        <Touchable onPress={() => openDebit(debit.id)}>
-          <DebitRow
-            merchantName={debit.merchantName}
-            amountCents={debit.meanAmountCents}
-            caption={formatWeekdayDate(date)}
-          />
-        </Touchable>
+        <DebitRow
+          onPress={() => openDebit(debit.id)}
+          merchantName={debit.merchantName}
+          amountCents={debit.meanAmountCents}
+          caption={formatWeekdayDate(date)}
+        />
       )}
       header={!isWide && overview}
       footer={

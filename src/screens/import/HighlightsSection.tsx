@@ -8,12 +8,11 @@ import { CircleQuestionMarkIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/SectionHeader';
 import { IconTile } from '../../components/Tile';
-import { formatDayMonth } from '../../domain/dateFormat';
 import type { ImportHighlight } from '../../domain/importSummary';
-import { formatRand } from '../../domain/money';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectDebits } from '../../state/selectors';
 import { colors } from '../../theme/colors';
+import { describeHighlight } from './highlightText';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -24,6 +23,7 @@ export function HighlightsSection({
 }): ReactElement | null {
   const navigation = useNavigation();
   const debits = useAppSelector(selectDebits);
+  const charges = useAppSelector((state) => state.snapshot.charges);
   const [isExpanded, setIsExpanded] = useState(false);
   // The user can rename or delete a debit and come back to this list.
   const currentHighlights = highlights.flatMap(({ debit: { id }, flag }) => {
@@ -52,7 +52,10 @@ export function HighlightsSection({
             <ListRow
               key={debit.id}
               title={flag?.title ?? 'New debit order'}
-              subtitle={`${debit.merchantName} ${debit.cadence ? 'last took' : 'took'} ${formatRand(debit.lastAmountCents)} on ${formatDayMonth(debit.lastDate)}`}
+              subtitle={describeHighlight(
+                { debit, flag },
+                charges.filter(({ debitId }) => debitId === debit.id),
+              )}
               leading={
                 flag ? (
                   <IconTile {...FLAG_PRESENTATIONS[flag.type]} />

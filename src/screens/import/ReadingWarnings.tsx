@@ -17,8 +17,8 @@ const PROBLEM_TITLES: Record<ReadingProblem['type'], string> = {
 };
 
 const DIRECTION_OPTIONS: { value: UnsignedDirection; title: string; subtitle: string }[] = [
-  { value: 'debit', title: 'Money out', subtitle: 'Amounts without a sign left my account' },
-  { value: 'credit', title: 'Money in', subtitle: 'Amounts without a sign came into my account' },
+  { value: 'debit', title: 'Money out', subtitle: 'It left my account' },
+  { value: 'credit', title: 'Money in', subtitle: 'It came into my account' },
 ];
 
 interface ReadingWarningsProps {

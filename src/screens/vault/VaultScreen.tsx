@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -13,7 +14,6 @@ import { MessageView } from '../../components/MessageView';
 import { ScrollColumn, TabScreen } from '../../components/Screen';
 import { SealBadge } from '../../components/SealBadge';
 import { Column, Row } from '../../components/Stack';
-import { SwipeRow } from '../../components/SwipeRow';
 import { formatCount } from '../../domain/countFormat';
 import { formatTimestampDate } from '../../domain/dateFormat';
 import { isStopped } from '../../domain/flags/flagStatus';
@@ -52,9 +52,9 @@ export function VaultScreen(): ReactElement {
 function VaultTotalCard({ items }: { items: WatchlistItem[] }): ReactElement {
   return (
     <Card accessible accentColor={colors.gold} glowColor={colors.gold}>
-      <Row gap={16}>
+      <Row gap={16} rowGap={8} wrap>
         <SealBadge icon={VaultIcon} size={68} />
-        <Column fill>
+        <Column style={styles.total}>
           <AppText variant="caption">{formatCount(items.length, 'debit')} locked</AppText>
           <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {formatRand(calculateMonthlyCents(items.map(({ debit }) => debit)))}
@@ -70,20 +70,19 @@ function VaultRow({ debit, openFlags }: WatchlistItem): ReactElement {
   const navigation = useNavigation();
   const changeDebitState = useDebitStateChange();
   return (
-    <SwipeRow
+    <DebitRow
+      merchantName={debit.merchantName}
+      amountCents={debit.lastAmountCents}
+      caption={debit.lockedAt ? `Locked ${formatTimestampDate(debit.lockedAt)}` : 'Locked'}
+      amountCaption={isStopped(debit) ? 'Stopped' : getCadenceLabel(debit)}
+      flags={openFlags}
       onPress={() => navigation.navigate('DebitDetail', { debitId: debit.id })}
-      actionLabel="Unlock"
-      actionIcon={LockOpenIcon}
-      onAction={() => changeDebitState(debit, 'active')}
-    >
-      <DebitRow
-        merchantName={debit.merchantName}
-        amountCents={debit.lastAmountCents}
-        caption={debit.lockedAt ? `Locked ${formatTimestampDate(debit.lockedAt)}` : 'Locked'}
-        amountCaption={isStopped(debit) ? 'Stopped' : getCadenceLabel(debit)}
-        flags={openFlags}
-      />
-    </SwipeRow>
+      swipeAction={{
+        label: 'Unlock',
+        icon: LockOpenIcon,
+        onAction: () => changeDebitState(debit, 'active'),
+      }}
+    />
   );
 }
 
@@ -110,3 +109,8 @@ function EmptyVault(): ReactElement {
     </ScrollColumn>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long total wraps below the seal.
+  total: { maxWidth: '100%' },
+});

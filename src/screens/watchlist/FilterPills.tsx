@@ -26,7 +26,7 @@ export function FilterPills({
   onSelectFilter,
 }: FilterPillsProps): ReactElement {
   return (
-    <Row gap={0} wrap role="radiogroup" aria-label="Filter" style={styles.pills}>
+    <Row gap={8} rowGap={0} wrap role="radiogroup" aria-label="Filter" style={styles.pills}>
       {FILTERS.map(({ filter, label }) => {
         const isSelected = filter === selectedFilter;
         return (
@@ -53,7 +53,7 @@ export function FilterPills({
 }
 
 const styles = StyleSheet.create({
-  pills: { columnGap: 8, marginVertical: -4 },
+  pills: { marginVertical: -4 },
   pill: {
     paddingHorizontal: 14,
     paddingVertical: 8,

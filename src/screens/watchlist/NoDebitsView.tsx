@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, LinkButton } from '../../components/Button';
 import { CsvInstructions } from '../../components/CsvInstructions';
@@ -14,10 +14,14 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectBank } from '../../state/selectors';
 import { applyOpacity, colors } from '../../theme/colors';
 
+/** On a shorter window, the picture would push the Import button out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 700;
+
 export function NoDebitsView({ hasStatements }: { hasStatements: boolean }): ReactElement {
   const navigation = useNavigation();
   const bank = useAppSelector(selectBank);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const { height } = useWindowDimensions();
   const helpTitle = `How to get a CSV from ${getBankLabel(bank)}`;
   const content = hasStatements
     ? {
@@ -32,7 +36,7 @@ export function NoDebitsView({ hasStatements }: { hasStatements: boolean }): Rea
         message: 'Three months or more works best. The file never leaves your phone.',
       };
   return (
-    <MessageView {...content}>
+    <MessageView {...content} picture={height >= MIN_HEIGHT_FOR_PICTURE && content.picture}>
       <Button label="Import" icon={FileUpIcon} onPress={() => navigation.navigate('Import')} />
       <LinkButton label={helpTitle} onPress={() => setIsHelpOpen(true)} />
       {isHelpOpen && (

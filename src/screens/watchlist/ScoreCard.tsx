@@ -61,7 +61,7 @@ export function ScoreCard(): ReactElement {
               <AppText variant="heading" style={styles.advice}>
                 {advice}
               </AppText>
-              <Row gap={4} wrap style={styles.figures}>
+              <Row gap={18} rowGap={4} wrap style={styles.figures}>
                 <Column>
                   <AppText variant="amount">{formatRand(outflowCents)}</AppText>
                   <AppText variant="fine">next 30 days</AppText>
@@ -96,5 +96,5 @@ function getAdvice(needsLookCount: number, unlockedCount: number): string {
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   advice: { fontSize: 17 },
-  figures: { marginTop: 8, columnGap: 18 },
+  figures: { marginTop: 8 },
 });

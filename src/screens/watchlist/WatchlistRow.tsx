@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { formatUpcomingDate, getCadenceLabel } from '../../components/debitLabels';
 import { DebitRow } from '../../components/DebitRow';
 import { LockIcon } from '../../components/icons';
-import { SwipeRow } from '../../components/SwipeRow';
-import { Touchable } from '../../components/Touchable';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatCount } from '../../domain/countFormat';
 import { formatNearbyDate } from '../../domain/dateFormat';
@@ -21,28 +19,21 @@ export function WatchlistRow({ debit, openFlags }: WatchlistItem): ReactElement 
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const changeDebitState = useDebitStateChange();
-  const openDetail = (): void => navigation.navigate('DebitDetail', { debitId: debit.id });
-
-  const content = (
+  const lockAction = {
+    label: 'Lock',
+    icon: LockIcon,
+    onAction: () => changeDebitState(debit, 'locked'),
+  };
+  return (
     <DebitRow
       merchantName={debit.merchantName}
       amountCents={debit.lastAmountCents}
       caption={describeStatus(debit, today)}
       amountCaption={describeTiming(debit, today)}
       flags={openFlags}
+      onPress={() => navigation.navigate('DebitDetail', { debitId: debit.id })}
+      swipeAction={debit.state === 'active' && !isStopped(debit) ? lockAction : undefined}
     />
-  );
-  if (debit.state !== 'active' || isStopped(debit))
-    return <Touchable onPress={openDetail}>{content}</Touchable>;
-  return (
-    <SwipeRow
-      onPress={openDetail}
-      actionLabel="Lock"
-      actionIcon={LockIcon}
-      onAction={() => changeDebitState(debit, 'locked')}
-    >
-      {content}
-    </SwipeRow>
   );
 }
 

@@ -138,6 +138,8 @@ export function WatchlistScreen(): ReactElement {
       }
     >
       <CardList
+        // A new statement starts the list at the top, where its flags are.
+        key={statementEndDate}
         sections={sections.map(toListSection)}
         getItemKey={({ debit }) => debit.id}
         renderItem={(item) => <WatchlistRow {...item} />}

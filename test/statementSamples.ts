@@ -38,3 +38,7 @@ export const CROWDED_STATEMENT = createStatement(
       ),
     ),
 );
+
+export const NAEDO_STATEMENT = createStatement(
+  ...createMonthlyRows('NAEDO QUICKLOAN 771204', '-450.00'),
+);
