@@ -1,8 +1,8 @@
-import { addCalendarDays, countDaysBetween, type CalendarDate } from '../calendarDate';
+import { addCalendarDays, countDaysBetween, type CalendarDate, type Period } from '../calendarDate';
 
 import { getCellTexts, type CsvRow } from './csvRows';
 import { formatDateParts, parseDateParts, type DateOrder, type DateParts } from './dateCell';
-import { findPeriod, isInPeriod, type Period } from './period';
+import { findPeriod, isInPeriod } from './period';
 
 /** Returns the date in a cell of the row at `lineNumber`. Call it in file order. */
 export type DateReader = (text: string, lineNumber: number) => CalendarDate | null;
