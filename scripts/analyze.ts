@@ -11,11 +11,7 @@ import type { RecurringDebit } from '../src/domain/debit';
 import { isRiskFlag } from '../src/domain/flags/flagStatus';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import type { RootState } from '../src/state/appSlice';
-import {
-  selectDebitCharges,
-  selectDebitFlags,
-  selectProtectionScore,
-} from '../src/state/selectors';
+import { selectDebitCharges, selectProtectionScore } from '../src/state/selectors';
 import { updateSettings } from '../src/state/settingsThunks';
 import { createAppStore, type AppStore } from '../src/state/store';
 import { createFakeServices } from '../test/fakes/fakeServices';
@@ -66,7 +62,7 @@ async function importFile(store: AppStore, filePath: string): Promise<ImportRepo
 
 function describeDebit(state: RootState, debit: RecurringDebit): object {
   const { merchantName, cadence, lastAmountCents, meanAmountCents, lastDate, nextDate } = debit;
-  const flags = selectDebitFlags(state, debit.id);
+  const flags = state.snapshot.flags.filter(({ debitId }) => debitId === debit.id);
   return {
     merchantName,
     lastDescription: selectDebitCharges(state, debit.id)[0]?.description,

@@ -42,6 +42,8 @@ test('a swipe locks a debit, and another unlocks it', async ({ app }) => {
 
 test('a long watchlist mounts only the rows near the viewport', async ({ app, page }) => {
   await app.importStatement(CROWDED_STATEMENT);
+  // In a browser, a covered screen has no height, so its list measures every row as visible.
+  await page.reload();
   await expect(app.getText('All 60')).toBeVisible();
   expect(await page.getByLabel(/, Monthly, /).count()).toBeLessThan(30);
 });

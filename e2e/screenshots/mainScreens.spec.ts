@@ -34,7 +34,7 @@ for (const viewport of VIEWPORTS) {
       await app.openDebit('Outsurance');
       await app.captureScreenshot('debit-active');
       await app.goBack();
-      await app.openDebit('XPRS Benef');
+      await app.openDebit('Xprs Benef');
       await app.captureScreenshot('debit-seen-once');
       await app.pressButton('Dispute');
       await app.pressButton('Add name');

@@ -15,7 +15,7 @@ test('launch failures', async ({ app, page }) => {
 test('the splash', async ({ page }) => {
   // The splash stays while the fonts are pending. Playwright's own screenshot would wait for them.
   await page.route('**/*.ttf', () => undefined);
-  await page.reload({ waitUntil: 'domcontentloaded' });
+  await page.goto('/', { waitUntil: 'domcontentloaded' });
   await page.getByLabel('Wagter is starting').waitFor();
   const session = await page.context().newCDPSession(page);
   const { data } = await session.send('Page.captureScreenshot');

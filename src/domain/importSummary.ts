@@ -1,5 +1,5 @@
 import type { RecurringDebit } from './debit';
-import { compareFlagUrgency, isRiskFlag } from './flags/flagStatus';
+import { compareUrgency, isRiskFlag } from './flags/flagStatus';
 import type { Flag } from './flags/types';
 import { buildWatchlistItems } from './watchlist';
 
@@ -53,6 +53,7 @@ export function describeWatchlistChanges(
 }
 
 function compareHighlights(left: ImportHighlight, right: ImportHighlight): number {
-  if (left.flag && right.flag) return compareFlagUrgency(left.flag, right.flag);
+  if (left.flag && right.flag)
+    return compareUrgency({ ...left, flag: left.flag }, { ...right, flag: right.flag });
   return Number(left.flag === null) - Number(right.flag === null);
 }

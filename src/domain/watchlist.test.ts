@@ -39,6 +39,15 @@ test('of two equal flags, the one about the newer charge goes first', () => {
   expect(listSortedIds(debits, flags)).toEqual(['new', 'old']);
 });
 
+test('a first charge of months ago goes below a recent price change', () => {
+  const debits = [buildDebit({ id: 'old' }), buildDebit({ id: 'changed' })];
+  const flags = [
+    buildFlag({ debitId: 'old', type: 'postPaydayFirst', chargeDate: '2026-01-26' }),
+    buildFlag({ debitId: 'changed', type: 'priceChange' }),
+  ];
+  expect(listSortedIds(debits, flags)).toEqual(['changed', 'old']);
+});
+
 test('unflagged debits are ordered by next date', () => {
   expect(
     listSortedIds(

@@ -1,6 +1,6 @@
 import { compareStrings, groupBy } from './collections';
 import type { RecurringDebit } from './debit';
-import { compareFlagUrgency, isFlagOpen, isRiskFlag, isStopped } from './flags/flagStatus';
+import { compareUrgency, isFlagOpen, isRiskFlag, isStopped } from './flags/flagStatus';
 import type { Flag } from './flags/types';
 
 export interface WatchlistItem {
@@ -28,7 +28,7 @@ export function buildWatchlistItems(
     debit,
     openFlags: (flagsByDebitId.get(debit.id) ?? [])
       .filter((flag) => isFlagOpen(flag, debit))
-      .sort(compareFlagUrgency),
+      .sort((left, right) => compareUrgency({ flag: left, debit }, { flag: right, debit })),
   }));
 }
 
@@ -76,7 +76,9 @@ function compareItems(left: WatchlistItem, right: WatchlistItem): number {
   const [rightFlag] = right.openFlags;
   return (
     Number(rightFlag !== undefined) - Number(leftFlag !== undefined) ||
-    (leftFlag && rightFlag ? compareFlagUrgency(leftFlag, rightFlag) : 0) ||
+    (leftFlag && rightFlag
+      ? compareUrgency({ ...left, flag: leftFlag }, { ...right, flag: rightFlag })
+      : 0) ||
     compareStrings(left.debit.nextDate ?? '', right.debit.nextDate ?? '') ||
     compareStrings(right.debit.lastDate, left.debit.lastDate) ||
     compareStrings(left.debit.merchantName, right.debit.merchantName)

@@ -5,7 +5,6 @@ import { getBank, type Bank } from '../domain/banks';
 import type { CalendarDate } from '../domain/calendarDate';
 import type { RecurringDebit } from '../domain/debit';
 import type { Dispute } from '../domain/dispute/types';
-import { compareFlagUrgency } from '../domain/flags/flagStatus';
 import { buildForecast, type ForecastWindow } from '../domain/forecast';
 import { calculateProtectionScore } from '../domain/protectionScore';
 import { measureSealProgress } from '../domain/seals';
@@ -50,12 +49,6 @@ export const selectWatchlistItem = (state: RootState, debitId: string): Watchlis
 export const selectDebitCharges = createSelector(
   [selectCharges, selectDebitIdArgument],
   (charges, debitId) => charges.filter((charge) => charge.debitId === debitId).reverse(),
-);
-
-/** Most urgent first, dismissed and handled ones included. */
-export const selectDebitFlags = createSelector(
-  [selectFlags, selectDebitIdArgument],
-  (flags, debitId) => flags.filter((flag) => flag.debitId === debitId).sort(compareFlagUrgency),
 );
 
 /** Newest first, the draft included. */

@@ -95,7 +95,11 @@ export function Sheet({
           </AppText>
           <IconButton icon={XIcon} accessibilityLabel="Close" onPress={onClose} />
         </Row>
-        {message && <AppText color={colors.textSecondary}>{message}</AppText>}
+        {message && (
+          <AppText color={colors.textSecondary} style={styles.message}>
+            {message}
+          </AppText>
+        )}
         {children}
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -113,4 +117,5 @@ const styles = StyleSheet.create({
   content: { gap: metrics.gap, paddingHorizontal: metrics.gutter },
   header: { marginRight: -10, marginBottom: -6 },
   title: { flex: 1 },
+  message: { marginTop: -2, marginBottom: 4 },
 });

@@ -1,6 +1,13 @@
+import { countDaysBetween } from '../calendarDate';
 import { compareStrings } from '../collections';
 import type { RecurringDebit } from '../debit';
+import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
 import { RISK_FLAG_TYPES, type Flag, type FlagType } from './types';
+
+interface FlaggedDebit {
+  flag: Flag;
+  debit: RecurringDebit;
+}
 
 const TYPES_BY_URGENCY: readonly FlagType[] = [
   'chargedAfterCancel',
@@ -37,9 +44,16 @@ export function isFlagOpen(flag: Flag, debit: RecurringDebit): boolean {
 }
 
 /** Orders by type, then by the most recent charge. */
-export function compareFlagUrgency(left: Flag, right: Flag): number {
+export function compareUrgency(left: FlaggedDebit, right: FlaggedDebit): number {
   return (
-    TYPES_BY_URGENCY.indexOf(left.type) - TYPES_BY_URGENCY.indexOf(right.type) ||
-    compareStrings(right.chargeDate, left.chargeDate)
+    getUrgencyRank(left) - getUrgencyRank(right) ||
+    compareStrings(right.flag.chargeDate, left.flag.chargeDate)
   );
+}
+
+function getUrgencyRank({ flag, debit }: FlaggedDebit): number {
+  // A first charge that can no longer be reversed matters less than anything recent.
+  const isOld = countDaysBetween(flag.chargeDate, debit.lastDate) > DISPUTE_WINDOW_DAYS;
+  if (flag.type === 'postPaydayFirst' && isOld) return TYPES_BY_URGENCY.length;
+  return TYPES_BY_URGENCY.indexOf(flag.type);
 }

@@ -7,6 +7,7 @@ import {
   CircleQuestionMarkIcon,
   LockIcon,
   ScissorsIcon,
+  Undo2Icon,
 } from '../../components/icons';
 import { formatDayMonthYear, formatTimestampDate } from '../../domain/dateFormat';
 import type { RecurringDebit } from '../../domain/debit';
@@ -49,7 +50,16 @@ export function DebitBanners({
           }}
         />
       ))}
-      <StatusBanner debit={debit} hasOpenFlags={openFlags.length > 0} />
+      {hasCharges ? (
+        <StatusBanner debit={debit} hasOpenFlags={openFlags.length > 0} />
+      ) : (
+        <Banner
+          icon={Undo2Icon}
+          color={colors.textSecondary}
+          title="Its import was undone"
+          message="Wagter kept this debit because you had acted on it. Import the statement again, or delete the debit."
+        />
+      )}
     </>
   );
 }

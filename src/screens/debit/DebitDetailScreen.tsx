@@ -1,7 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import {
@@ -54,7 +53,7 @@ export function DebitDetailScreen({
   const header = (
     <>
       <DebitHeading debit={debit} onRename={() => setSheetName('rename')} />
-      <DebitBanners item={item} />
+      <DebitBanners item={item} hasCharges={charges.length > 0} />
       <DisputesSection debitId={debitId} />
       <AmountCard item={item} charges={charges} />
       <ExpectedDatesSection debit={debit} />
@@ -78,15 +77,10 @@ export function DebitDetailScreen({
   return (
     <StackScreen footer={footer}>
       <CardList
-        sections={[{ key: 'history', title: 'History', items: charges }]}
+        sections={charges.length > 0 ? [{ key: 'history', title: 'History', items: charges }] : []}
         getItemKey={({ id }) => id}
         renderItem={(charge) => <ChargeRow charge={charge} />}
         header={header}
-        footer={
-          charges.length === 0 && (
-            <AppText variant="caption">The import that held these charges was undone.</AppText>
-          )
-        }
       />
       <DebitActionSheets
         debit={debit}

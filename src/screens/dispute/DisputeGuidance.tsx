@@ -21,10 +21,8 @@ const DEBIT_ORDER_CAUTIONS = [
 export function BankRouteBanner({ kind }: { kind: DebitKind }): ReactElement {
   const bank = useAppSelector(selectBank);
   const reversalPath = isDebitOrderKind(kind) ? bank.reversalPath : null;
-  const appRoute = reversalPath ? `In the app: ${reversalPath}.` : 'Use the bank’s app.';
-  const phoneRoute = bank.phoneNumber
-    ? `Or call ${bank.phoneNumber.replace(/ /g, '\u00A0')}.`
-    : 'Or phone the bank.';
+  const appRoute = reversalPath ? `In the app: ${reversalPath}. Or` : 'Use the bank’s app, or';
+  const phoneRoute = `call ${bank.phoneNumber?.replace(/ /g, '\u00A0') ?? 'them'}.`;
   return (
     <Banner
       icon={ZapIcon}
