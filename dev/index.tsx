@@ -6,9 +6,10 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 import { createPreviewServices } from './previewServices';
 import { StandInPanel } from './StandInPanel';
 
-// A phone draws no focus ring around a text field, and its switch has a white thumb.
+// On a phone, a text field has no focus ring and grows with its text, and a switch's thumb is white.
 const PHONE_APPEARANCE_CSS = `
   input, textarea { outline: none }
+  textarea { field-sizing: content }
   div:has(+ input[role='switch']) { background-color: white !important }`;
 
 const servicesPromise = createPreviewServices();

@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// A sheet opens, and a draft saves, on real timers.
+configure({ asyncUtilTimeout: 15_000 });
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

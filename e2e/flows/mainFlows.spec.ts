@@ -40,6 +40,16 @@ test('a swipe locks a debit, and another unlocks it', async ({ app }) => {
   await expect(app.getText('Your vault is empty')).toBeVisible();
 });
 
+test('a form stays reachable in the space above a keyboard', async ({ app, page }) => {
+  await app.openTab('Settings');
+  await app.pressButton(/^Account holder,/);
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toBeFocused();
+
+  await page.setViewportSize({ width: 390, height: 300 });
+
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toBeInViewport();
+});
+
 test('a long watchlist mounts only the rows near the viewport', async ({ app, page }) => {
   await app.importStatement(CROWDED_STATEMENT);
   // In a browser, a covered screen has no height, so its list measures every row as visible.

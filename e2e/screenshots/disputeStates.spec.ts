@@ -34,6 +34,7 @@ test('from draft to withdrawal', async ({ app }) => {
   await app.pressButton('Done');
   await app.captureScreenshot('debit-disputed');
   await app.goBack();
+  await app.findDebitRow('Virgin Active');
   await app.scrollBy(5000);
   await app.captureScreenshot('watchlist-disputed');
   await app.openDebit('Virgin Active');

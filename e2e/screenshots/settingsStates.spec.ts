@@ -43,7 +43,9 @@ test('permission and editors', async ({ app }) => {
   await app.fillField('Account number', '12');
   await app.pressButton('Save');
   await app.captureScreenshot('settings-holder-invalid');
-  await app.closeSheet();
+  await app.pressButton('Close');
+  await app.captureScreenshot('settings-discard-changes');
+  await app.pressButton('Discard');
   await app.pressButton(/^Bank,/);
   await app.captureScreenshot('settings-bank');
   await app.selectOption('Capitec');

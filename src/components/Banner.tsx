@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { applyOpacity, colors } from '../theme/colors';
 import { AppText } from './AppText';
 import { LinkButton } from './Button';
@@ -26,11 +27,11 @@ export function Banner({
   action,
   isAlert,
 }: BannerProps): ReactElement {
+  useAnnouncement(isAlert ? `${title}. ${message}` : undefined);
   return (
     <Card
       accentColor={color}
-      role={isAlert ? 'alert' : undefined}
-      aria-live={isAlert ? 'assertive' : undefined}
+
       style={{ backgroundColor: applyOpacity(color, 0.06) }}
     >
       <Column gap={4}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Flag } from '../domain/flags/types';
 import { formatRand } from '../domain/money';
@@ -11,6 +11,9 @@ import { Column, Row } from './Stack';
 import { SwipeRow, type SwipeAction } from './SwipeRow';
 import { Monogram } from './Tile';
 import { Touchable } from './Touchable';
+
+/** The amount wraps below a name that would have less room than this. */
+const MIN_NAME_WIDTH = 110;
 
 interface DebitRowProps {
   merchantName: string;
@@ -31,6 +34,7 @@ export function DebitRow({
   onPress,
   swipeAction,
 }: DebitRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const amountText = formatRand(amountCents);
   const label = [
     merchantName,
@@ -46,7 +50,11 @@ export function DebitRow({
       <Monogram name={merchantName} />
       <Column fill>
         <Row gap={8} rowGap={0} align="flex-start" wrap>
-          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+          <AppText
+            variant="strong"
+            numberOfLines={2}
+            style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}
+          >
             {merchantName}
           </AppText>
           <AppText variant="amount">{amountText}</AppText>
@@ -78,7 +86,5 @@ export function DebitRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: metrics.cardPadding, paddingVertical: 11 },
-  // The amount wraps below a name that would have less room than this.
-  name: { flexGrow: 1, flexBasis: 110 },
   chips: { marginTop: 5 },
 });

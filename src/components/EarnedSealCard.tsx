@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { SealId } from '../domain/seals';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors } from '../theme/colors';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -11,6 +12,7 @@ import { Column, Row } from './Stack';
 
 export function EarnedSealCard({ sealId }: { sealId: SealId }): ReactElement {
   const { name, earnedMessage, icon } = SEAL_PRESENTATIONS[sealId];
+  useAnnouncement(`Seal earned: ${name}`);
   return (
     <Card accentColor={colors.gold} glowColor={colors.gold}>
       <Row>

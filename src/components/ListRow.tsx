@@ -84,7 +84,7 @@ export function ValueRow({
         variant="strong"
         color={valueColor}
         align="right"
-        numberOfLines={2}
+
         style={styles.value}
       >
         {value}

@@ -5,10 +5,12 @@ import DateTimePicker, {
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '../theme/colors';
+import { AppText } from './AppText';
 import type { TimePickerProps } from './timePickerProps';
+import { Touchable } from './Touchable';
 
 const TIME_FORMAT = 'HH:mm';
 const ACCESSIBILITY_LABEL = 'Reminder time';
@@ -37,25 +39,17 @@ export function NativeTimePicker({ time, onChangeTime }: TimePickerProps): React
   }
 
   return (
-    <Pressable
-      accessibilityRole="button"
+    <Touchable
       accessibilityLabel={ACCESSIBILITY_LABEL}
       accessibilityValue={{ text: time }}
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true })}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={styles.button}
     >
-      <Text style={styles.time}>{time}</Text>
-    </Pressable>
+      <AppText variant="amount">{time}</AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 72, minHeight: 44, alignItems: 'flex-end', justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
-  time: {
-    color: colors.text,
-    fontFamily: 'Inter_600SemiBold',
-    fontSize: 15,
-    fontVariant: ['tabular-nums'],
-  },
+  button: { minWidth: 72, alignItems: 'flex-end' },
 });

@@ -17,6 +17,7 @@ export function ProgressBar({
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}

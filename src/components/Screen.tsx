@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColumnPadding } from '../hooks/useColumnPadding';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors } from '../theme/colors';
 import { metrics } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -15,7 +16,7 @@ export function HeaderlessScreen({ children }: { children: ReactNode }): ReactEl
 }
 
 interface StackScreenProps {
-  /** Buttons that stay at the bottom. */
+  /** Buttons that stay at the bottom. They make way for the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -24,10 +25,15 @@ interface StackScreenProps {
 export function StackScreen({ footer, children }: StackScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingHorizontal = useColumnPadding();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, { paddingBottom: isKeyboardVisible ? 0 : insets.bottom }]}>
       <Column fill>{children}</Column>
-      {footer && <View style={[styles.footer, { paddingHorizontal }]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, { paddingHorizontal }, isKeyboardVisible && styles.hidden]}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  hidden: { display: 'none' },
   scrollContent: { gap: metrics.gap, paddingBottom: metrics.gutter },
   centered: { flexGrow: 1, justifyContent: 'center' },
   title: { paddingVertical: metrics.gap },

@@ -39,6 +39,8 @@ export function SwipeRow({
   const handleOpen = (): void => {
     // The list recycles this row for another debit, so it must not stay open.
     swipeableRef.current?.reset();
+    // Only close() turns off the open row's tap gesture, which would swallow every press.
+    swipeableRef.current?.close();
     isSwipingRef.current = false;
     onAction();
   };

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors } from '../theme/colors';
 import { metrics } from '../theme/metrics';
 import { fontFamilies } from '../theme/typography';
@@ -22,6 +23,7 @@ interface TextFieldProps
 
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   return (
     <Column gap={6}>
       <AppText variant="captionStrong" color={colors.textSecondary} aria-hidden>
@@ -39,7 +41,7 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
         {...inputProps}
       />
       {errorMessage && (
-        <AppText variant="caption" color={colors.danger} role="alert" aria-live="polite">
+        <AppText variant="caption" color={colors.danger}>
           {errorMessage}
         </AppText>
       )}

@@ -53,13 +53,14 @@ function refreshFlags(
   const flagsByDebitId = groupBy(snapshot.flags, ({ debitId }) => debitId);
   const flags = snapshot.debits.flatMap((debit) => {
     const charges = chargesByDebitId.get(debit.id);
-    if (!charges || !statementPeriod) return [];
+    const savedFlags = flagsByDebitId.get(debit.id) ?? [];
+    // After an undone import, the dismissals wait for the charges to come back.
+    if (!charges || !statementPeriod) return savedFlags.filter(({ dismissed }) => dismissed);
     const findings = evaluateFlags(debit, charges, {
       today,
       paydayDay: settings.paydayDay,
       statementPeriod,
     });
-    const savedFlags = flagsByDebitId.get(debit.id) ?? [];
     return syncFlags({ debitId: debit.id, findings, savedFlags, now, createId });
   });
   replaceRows(database, flagsTable, flags);

@@ -99,7 +99,9 @@ export const MIGRATIONS: readonly string[] = [
     createdAt TEXT NOT NULL,
     sent INTEGER NOT NULL,
     sentAt TEXT,
-    withdrawnAt TEXT
+    withdrawnAt TEXT,
+    previousState TEXT,
+    previousStateChangedAt TEXT
   );
 
   CREATE TABLE seals (

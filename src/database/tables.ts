@@ -122,6 +122,8 @@ export const disputesTable: Table<Dispute> = {
     sent: 'boolean',
     sentAt: 'plain',
     withdrawnAt: 'plain',
+    previousState: 'plain',
+    previousStateChangedAt: 'plain',
   },
 };
 

@@ -130,6 +130,8 @@ const disputeSchema = z.object({
   sent: z.boolean(),
   sentAt: timestamp.nullable(),
   withdrawnAt: timestamp.nullable(),
+  previousState: z.enum(DEBIT_STATES).nullable(),
+  previousStateChangedAt: timestamp.nullable(),
 });
 
 export const exportHeaderSchema = z.object({

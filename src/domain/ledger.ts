@@ -1,7 +1,7 @@
-import type { CalendarDate, Timestamp } from './calendarDate';
+import type { CalendarDate, Period, Timestamp } from './calendarDate';
 import type { ColumnMap } from './statement/types';
 
-export interface StatementImport {
+export interface StatementImport extends Period {
   id: string;
   fileName: string;
   importedAt: Timestamp;
@@ -9,8 +9,6 @@ export interface StatementImport {
   /** The transactions that the file held, already imported ones included. */
   rowCount: number;
   skippedCount: number;
-  firstDate: CalendarDate;
-  lastDate: CalendarDate;
 }
 
 export interface SavedTransaction {

@@ -40,6 +40,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen
               name="DebitDetail"
               component={DebitDetailScreen}
+              getId={({ params }) => params.debitId}
               options={{ title: 'Debit', headerTitle: '' }}
             />
             <Stack.Screen name="Dispute" component={DisputeScreen} />

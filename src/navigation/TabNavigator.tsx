@@ -45,6 +45,8 @@ export function TabNavigator(): ReactElement {
       tabBarAccessibilityLabel: routeName,
       tabBarActiveTintColor: colors.gold,
       tabBarInactiveTintColor: colors.textSecondary,
+      // Five labels do not fit at a larger size; iOS enlarges the pressed one instead.
+      tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: styles.label,
       tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],

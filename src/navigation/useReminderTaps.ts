@@ -20,7 +20,7 @@ export function useReminderTaps(
     if (!onboarded) return;
     const [debit, ...otherDebits] = debits.filter(({ id }) => debitIds.includes(id));
     if (debit && otherDebits.length === 0) {
-      navigation.navigate('DebitDetail', { debitId: debit.id });
+      navigation.navigate('DebitDetail', { debitId: debit.id }, { pop: true });
     } else {
       navigation.navigate('Tabs', { screen: 'Forecast', params: { date } }, { pop: true });
     }

@@ -62,15 +62,19 @@ export function deleteAllData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, getDatabase }) => {
     dispatch(commitChange(recreateSchema));
     dispatch(sealsSeen());
-    // One failing step must not leave the data of another step behind.
-    const results = await Promise.allSettled([
-      dispatch(rebuildReminders()),
-      services.reminderScheduler.dismissDelivered(),
-      services.files.deleteCachedFiles(),
-      Promise.resolve(getDatabase()).then(compactDatabase),
-    ]);
-    for (const result of results) {
-      if (result.status === 'rejected') console.warn('Account clean-up step failed', result.reason);
+    const cleanUpSteps = [
+      () => dispatch(rebuildReminders()),
+      () => services.reminderScheduler.dismissDelivered(),
+      () => services.files.deleteCachedFiles(),
+      () => compactDatabase(getDatabase()),
+    ];
+    // One failing step must not leave the data of another behind.
+    for (const runStep of cleanUpSteps) {
+      try {
+        await runStep();
+      } catch (error) {
+        console.warn('Account clean-up step failed', error);
+      }
     }
   };
 }

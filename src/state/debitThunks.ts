@@ -10,10 +10,10 @@ export function writeDebitState(
   database: SqlDatabase,
   debitId: string,
   state: DebitState,
-  now: Timestamp,
+  stateChangedAt: Timestamp,
 ): void {
-  const lockedAt = state === 'locked' ? now : null;
-  updateRows(database, debitsTable, { id: debitId }, { state, lockedAt, stateChangedAt: now });
+  const lockedAt = state === 'locked' ? stateChangedAt : null;
+  updateRows(database, debitsTable, { id: debitId }, { state, lockedAt, stateChangedAt });
 }
 
 export function setDebitState(debitId: string, state: DebitState): AppThunk {

@@ -7,23 +7,28 @@ import { commitChange } from './commitChange';
 import { writeDebitState } from './debitThunks';
 import type { AppThunk } from './store';
 
+const UNSENT_FIELDS = {
+  sent: false,
+  sentAt: null,
+  withdrawnAt: null,
+  previousState: null,
+  previousStateChangedAt: null,
+};
+
 /** Runs as the user types. Nothing derives from a draft, so it skips `commitChange`. */
 export function saveDisputeDraft(draft: DisputeDraft): AppThunk {
   return (dispatch, _getState, { services, getDatabase }) => {
     const database = getDatabase();
     const createdAt = services.getNow().toISOString();
     runInTransaction(database, () =>
-      replaceDraft(database, {
-        ...draft,
-        id: services.createId(),
-        createdAt,
-        sent: false,
-        sentAt: null,
-        withdrawnAt: null,
-      }),
+      replaceDraft(database, { ...draft, ...UNSENT_FIELDS, id: services.createId(), createdAt }),
     );
     dispatch(disputesLoaded(selectRows(database, disputesTable)));
   };
+}
+
+export function discardDisputeDraft(debitId: string): AppThunk {
+  return commitChange((database) => deleteRows(database, disputesTable, { debitId, sent: false }));
 }
 
 /** Returns the id of the sent dispute. */
@@ -32,8 +37,10 @@ export function markDisputeSent(draft: DisputeDraft): AppThunk<string> {
     const id = services.createId();
     dispatch(
       commitChange((database, { now }) => {
+        const previousFields = readUndisputedState(database, draft.debitId);
         replaceDraft(database, {
           ...draft,
+          ...previousFields,
           id,
           createdAt: now,
           sent: true,
@@ -47,20 +54,38 @@ export function markDisputeSent(draft: DisputeDraft): AppThunk<string> {
   };
 }
 
-/** Keeps the letter. The debit becomes active again once none of its disputes stands. */
-export function withdrawDispute({ id, debitId }: Dispute): AppThunk {
+/** Keeps the letter. Once none of its disputes stands, the debit returns to its earlier state. */
+export function withdrawDispute({
+  id,
+  debitId,
+  previousState,
+  previousStateChangedAt,
+}: Dispute): AppThunk {
   return commitChange((database, { now }) => {
     updateRows(database, disputesTable, { id }, { withdrawnAt: now });
-    const openDisputes = selectRows(database, disputesTable, {
-      debitId,
-      sent: true,
-      withdrawnAt: null,
-    });
     const [debit] = selectRows(database, debitsTable, { id: debitId });
-    if (openDisputes.length === 0 && debit?.state === 'disputed') {
-      writeDebitState(database, debitId, 'active', now);
+    if (debit?.state === 'disputed' && listStandingDisputes(database, debitId).length === 0) {
+      writeDebitState(database, debitId, previousState ?? 'active', previousStateChangedAt ?? now);
     }
   });
+}
+
+function listStandingDisputes(database: SqlDatabase, debitId: string): Dispute[] {
+  return selectRows(database, disputesTable, { debitId, sent: true, withdrawnAt: null });
+}
+
+/** Returns the state that the debit had before it was disputed, also when it already is. */
+function readUndisputedState(
+  database: SqlDatabase,
+  debitId: string,
+): Pick<Dispute, 'previousState' | 'previousStateChangedAt'> {
+  const [debit] = selectRows(database, debitsTable, { id: debitId });
+  if (debit && debit.state !== 'disputed') {
+    return { previousState: debit.state, previousStateChangedAt: debit.stateChangedAt };
+  }
+  const { previousState, previousStateChangedAt } =
+    listStandingDisputes(database, debitId).at(-1) ?? UNSENT_FIELDS;
+  return { previousState, previousStateChangedAt };
 }
 
 function replaceDraft(database: SqlDatabase, dispute: Dispute): void {

@@ -5,6 +5,7 @@ import {
   insertImport,
   readLedger,
   readLedgerWithoutImport,
+  type ClassifiedLedgerRow,
 } from '../database/ledgerQueries';
 import type { Period } from '../domain/calendarDate';
 import type { ProgressReporter } from '../domain/chunks';
@@ -125,14 +126,13 @@ export function undoImport(
   };
 }
 
-/** Copies each row's key and reference from the item of `ledger` at the same index. */
 function attachKeys<Row extends LedgerRow>(
   rows: Row[],
   ledger: ClassifiedTransaction[],
-): (Row & Pick<ClassifiedTransaction, 'normalizedKey' | 'reference'>)[] {
-  return rows.map((row, index) => ({
-    ...row,
-    normalizedKey: ledger[index]?.normalizedKey ?? '',
-    reference: ledger[index]?.reference ?? null,
-  }));
+): (Row & ClassifiedLedgerRow)[] {
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return ledger.flatMap(({ id, normalizedKey, reference }) => {
+    const row = rowsById.get(id);
+    return row ? [{ ...row, normalizedKey, reference }] : [];
+  });
 }

@@ -2,6 +2,7 @@ import { readSnapshot } from '../database/snapshot';
 import { toCalendarDate } from '../domain/calendarDate';
 import { launchFailed, snapshotLoaded } from './appSlice';
 import { commitChange } from './commitChange';
+import { rebuildReminders } from './reminderThunks';
 import type { AppThunk } from './store';
 
 /** Opens the database and rebuilds the state from it. A failure leaves the file untouched. */
@@ -30,6 +31,7 @@ export function refreshForToday(): AppThunk {
       console.warn('Derived data refresh failed', error);
       const today = toCalendarDate(services.getNow());
       dispatch(snapshotLoaded({ snapshot: readSnapshot(database), today }));
+      void dispatch(rebuildReminders());
     }
   };
 }

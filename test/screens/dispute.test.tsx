@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBankDefaults } from '../../src/domain/settings';
 import { updateSettings } from '../../src/state/settingsThunks';
-import { goBack, openDebit, pressButton, renderApp, selectOption, typeText } from '../renderApp';
+import {
+  flushUpdates,
+  goBack,
+  openDebit,
+  pressButton,
+  renderApp,
+  selectOption,
+  typeText,
+} from '../renderApp';
 import { GYM_STATEMENT } from '../statementSamples';
 import { createTestAccount } from '../testAccount';
 
@@ -77,6 +85,28 @@ test('an edited draft survives leaving the screen', async () => {
   await pressButton(/^Draft dispute/);
 
   expect(readLetter()).toBe('My own words');
+});
+
+test('a draft can be discarded', async () => {
+  const account = await openDispute();
+  await changeReason();
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  expect(account.readTables().disputes).toEqual([]);
+});
+
+test('a second tap on a closing sheet sends no second dispute', async () => {
+  const account = await openDispute({ mailOutcome: 'unconfirmed' });
+  await pressButton('Open in Mail');
+  const confirmButton = await screen.findByRole('button', { name: 'Yes, I sent it' });
+
+  fireEvent.press(confirmButton);
+  fireEvent.press(confirmButton);
+  await flushUpdates();
+
+  expect(account.readTables().disputes).toHaveLength(1);
 });
 
 test('sending an edited letter leaves no draft', async () => {

@@ -5,7 +5,9 @@ import { deleteDebit } from '../../src/state/debitThunks';
 import {
   completeOnboarding,
   importStatement,
+  openDebit,
   openTab,
+  reviewStatement,
   pressButton,
   renderAccount,
   renderApp,
@@ -16,7 +18,12 @@ import {
   flushUpdates,
 } from '../renderApp';
 import { exportAllData } from '../../src/state/accountThunks';
-import { createMonthlyRows, createStatement, GYM_STATEMENT } from '../statementSamples';
+import {
+  createMonthlyRows,
+  createStatement,
+  GYM_STATEMENT,
+  NAEDO_STATEMENT,
+} from '../statementSamples';
 import { createTestAccount, silenceWarnings } from '../testAccount';
 
 afterEach(() => jest.restoreAllMocks());
@@ -116,6 +123,29 @@ describe('tapping a reminder', () => {
       ),
     );
     expect(await screen.findByText('2 debits · R398.00')).toBeOnTheScreen();
+  });
+
+  test('closes a sheet that is open on another debit', async () => {
+    const account = await renderAccount(GYM_STATEMENT, NAEDO_STATEMENT);
+    await openDebit('River Gym');
+    await pressButton('Rename River Gym');
+    await screen.findByText('Rename debit');
+
+    const debitIds = [account.getSnapshot().debits[1].id];
+    act(() => account.services.reminderScheduler.emitTap({ debitIds, date: '2027-01-15' }));
+
+    expect(await screen.findByLabelText('Rename Quickloan')).toBeOnTheScreen();
+    expect(screen.queryByText('Rename debit')).toBeNull();
+  });
+
+  test('during an import review opens Forecast', async () => {
+    const { services } = await renderAccount(GYM_STATEMENT);
+    await reviewStatement(services, NAEDO_STATEMENT);
+    await screen.findByText('Import 3 new transactions');
+
+    act(() => services.reminderScheduler.emitTap({ debitIds: [], date: '2027-01-15' }));
+
+    expect(await screen.findByText('1 debit · R299.00')).toBeOnTheScreen();
   });
 
   test('of a deleted debit opens its day in Forecast', async () => {

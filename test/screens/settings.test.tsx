@@ -40,6 +40,17 @@ test('a bad email gets a message and is not saved', async () => {
   expect(readSettingsRow(account).disputesEmail).toBe('care@fnb.co.za');
 });
 
+test('closing an edited form asks before it discards the text', async () => {
+  await openSettings();
+  await pressButton(/^Account holder,/);
+  await typeText('Full name', 'A Hol');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('A Hol')).toBeOnTheScreen();
+});
+
 test('changing bank replaces a prefilled address', async () => {
   const account = await openSettings();
   await selectBank('Capitec');

@@ -1,3 +1,4 @@
+import { setDebitState } from '../../src/state/debitThunks';
 import { markDisputeSent, saveDisputeDraft, withdrawDispute } from '../../src/state/disputeThunks';
 import { undoImport } from '../../src/state/importThunks';
 import { createDraft } from '../disputeDrafts';
@@ -49,6 +50,22 @@ test('withdrawing makes the debit active and keeps the letter', async () => {
     disputes: [{ body: 'Please reverse it.' }],
   });
 });
+
+test.each(['locked', 'cancelled'])(
+  'withdrawing returns a %s debit to that state, with its date',
+  async (state) => {
+    const account = await createTestAccount(GYM_STATEMENT);
+    account.dispatch(setDebitState(account.getDebit().id, state));
+    const expectedDebit = account.getDebit();
+    account.services.now = new Date(2027, 0, 12);
+    account.dispatch(markDisputeSent(createDraft(account.getSnapshot())));
+    account.dispatch(markDisputeSent(createDraft(account.getSnapshot())));
+
+    account.getSnapshot().disputes.forEach((dispute) => account.dispatch(withdrawDispute(dispute)));
+
+    expect(account.getDebit()).toEqual(expectedDebit);
+  },
+);
 
 test('withdrawing one of two disputes leaves the debit disputed', async () => {
   const account = await createDisputedAccount();

@@ -1,9 +1,14 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCalendarDays } from '../../src/domain/calendarDate';
-import { setDebitState } from '../../src/state/debitThunks';
+import { setDebitState, setFlagDismissed } from '../../src/state/debitThunks';
 import { countUndoableTransactions, undoImport } from '../../src/state/importThunks';
-import { createMonthlyRows, createStatement, GYM_STATEMENT } from '../statementSamples';
+import {
+  createMonthlyRows,
+  createStatement,
+  GYM_STATEMENT,
+  NAEDO_STATEMENT,
+} from '../statementSamples';
 import { createTestAccount } from '../testAccount';
 
 const [OCTOBER_ROW, NOVEMBER_ROW, DECEMBER_ROW] = createMonthlyRows(
@@ -120,6 +125,16 @@ describe('undoing an import', () => {
     account.dispatch(setDebitState(account.getDebit().id, 'locked'));
     await undoImportAt(account, 0);
     expect(account.getSnapshot().debits).toMatchObject([{ state: 'locked', nextDate: null }]);
+  });
+
+  test('and importing it again keeps a dismissal', async () => {
+    const account = await createTestAccount(NAEDO_STATEMENT);
+    account.dispatch(setFlagDismissed(account.getSnapshot().flags[0].id, true));
+    await undoImportAt(account, 0);
+
+    await account.importStatement(NAEDO_STATEMENT);
+
+    expect(account.getSnapshot().flags).toMatchObject([{ type: 'naedo', dismissed: true }]);
   });
 
   test('and importing it again restores the locked debit once', async () => {

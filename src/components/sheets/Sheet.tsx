@@ -1,11 +1,7 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { use, useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -15,7 +11,8 @@ import { AppText } from '../AppText';
 import { IconButton } from '../Button';
 import { XIcon } from '../icons';
 import { Row } from '../Stack';
-import { OpenSheetCountContext } from './SheetHost';
+import { SheetHostContext } from './SheetHost';
+import { ClosingBackdrop, InertBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 
 const MAX_SHEET_WIDTH = 560;
 
@@ -25,49 +22,41 @@ export interface SheetProps {
   onClose: () => void;
   /** Called once the sheet has slid into view. */
   onOpened?: () => void;
-  /** A drag or a tap outside does not close the sheet, so typed text is not lost by accident. */
-  isPersistent?: boolean;
+  /** When given, Close and Back call this in place of `onClose`, and a drag or outside tap does nothing. */
+  onRequestClose?: () => void;
   children: ReactNode;
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
+/** A bottom sheet that is open for as long as it is mounted. It closes when its screen loses focus. */
 export function Sheet({
   title,
   message,
   onClose,
   onOpened,
-  isPersistent = false,
+  onRequestClose,
   children,
 }: SheetProps): ReactElement {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const setOpenSheetCount = use(OpenSheetCountContext);
+  const { hostHeight, setOpenSheetIds } = use(SheetHostContext);
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
-  useHardwareBack(onClose);
+  const isDraggable = onRequestClose === undefined;
+  const topInset = insets.top + metrics.gutter;
+
+  useHardwareBack(onRequestClose ?? onClose);
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    setOpenSheetCount((count) => count + 1);
+    setOpenSheetIds((ids) => [...ids, sheetId]);
     return () => {
       Keyboard.dismiss();
-      setOpenSheetCount((count) => count - 1);
+      setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
     };
-  }, [setOpenSheetCount]);
-
-  const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.65}
-        pressBehavior={isPersistent ? 'none' : 'close'}
-      />
-    ),
-    [isPersistent],
-  );
+  }, [sheetId, setOpenSheetIds]);
 
   return (
     <BottomSheetModal
@@ -77,44 +66,65 @@ export function Sheet({
       onChange={(index) => index === 0 && onOpened?.()}
       accessible={false}
       stackBehavior="push"
-      enablePanDownToClose={!isPersistent}
-      enableContentPanningGesture={!isPersistent}
-      topInset={insets.top + metrics.gutter}
-      backdropComponent={renderBackdrop}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      enablePanDownToClose={isDraggable}
+      enableContentPanningGesture={isDraggable}
+      topInset={topInset}
+      // The library ignores a move to position 0, which would leave a tall sheet behind the keyboard.
+      maxDynamicContentSize={hostHeight === null ? undefined : hostHeight - topInset - 1}
+      backdropComponent={isDraggable ? ClosingBackdrop : InertBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{
+        marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_SHEET_WIDTH) / 2),
+      }}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + metrics.gutter }}
-      >
-        <Row style={styles.header}>
-          <AppText variant="headline" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon={XIcon} accessibilityLabel="Close" onPress={onClose} />
-        </Row>
-        {message && (
-          <AppText color={colors.textSecondary} style={styles.message}>
-            {message}
-          </AppText>
-        )}
-        {children}
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SheetContent sheetId={sheetId} paddingBottom={insets.bottom + metrics.gutter}>
+          <Row style={styles.header}>
+            <AppText variant="headline" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon={XIcon}
+              accessibilityLabel="Close"
+              onPress={onRequestClose ?? onClose}
+            />
+          </Row>
+          {message && (
+            <AppText color={colors.textSecondary} style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
+interface SheetContentProps {
+  sheetId: string;
+  paddingBottom: number;
+  children: ReactNode;
+}
+
+/** The content outlives `Sheet` during the exit animation, and must not take a second tap then. */
+function SheetContent({ sheetId, paddingBottom, children }: SheetContentProps): ReactElement {
+  const isOpen = use(SheetHostContext).openSheetIds.includes(sheetId);
+  return (
+    <View
+      aria-hidden={!isOpen}
+      collapsable={false}
+      style={[styles.content, { paddingBottom }, !isOpen && styles.closing]}
+    >
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  background: {
-    backgroundColor: colors.sheet,
-    borderRadius: 22,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
-  handle: { width: 36, backgroundColor: colors.textDisabled },
   content: { gap: metrics.gap, paddingHorizontal: metrics.gutter },
+  closing: { pointerEvents: 'none' },
   header: { marginRight: -10, marginBottom: -6 },
   title: { flex: 1 },
   message: { marginTop: -2, marginBottom: 4 },

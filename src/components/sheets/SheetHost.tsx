@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useMemo,
   useState,
   type Dispatch,
   type ReactElement,
@@ -10,20 +11,39 @@ import {
 
 import { Column } from '../Stack';
 
-export const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(
-  () => undefined,
-);
+interface SheetHostState {
+  /** The height above the keyboard. Null before the first layout. */
+  hostHeight: number | null;
+  openSheetIds: string[];
+  setOpenSheetIds: Dispatch<SetStateAction<string[]>>;
+}
+
+export const SheetHostContext = createContext<SheetHostState>({
+  hostHeight: null,
+  openSheetIds: [],
+  setOpenSheetIds: () => undefined,
+});
 
 /** Shows sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [hostHeight, setHostHeight] = useState<number | null>(null);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const state = useMemo(
+    () => ({ hostHeight, openSheetIds, setOpenSheetIds }),
+    [hostHeight, openSheetIds],
+  );
   return (
-    <OpenSheetCountContext value={setOpenSheetCount}>
+    <SheetHostContext value={state}>
       <BottomSheetModalProvider>
-        <Column fill aria-hidden={openSheetCount > 0} collapsable={false}>
+        <Column
+          fill
+          aria-hidden={openSheetIds.length > 0}
+          collapsable={false}
+          onLayout={({ nativeEvent }) => setHostHeight(nativeEvent.layout.height)}
+        >
           {children}
         </Column>
       </BottomSheetModalProvider>
-    </OpenSheetCountContext>
+    </SheetHostContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { CalendarDate, Timestamp } from '../calendarDate';
+import type { DebitState } from '../debit';
 
 export const DISPUTE_REASONS = [
   'notAuthorised',
@@ -29,4 +30,7 @@ export interface Dispute extends DisputeDraft {
   sent: boolean;
   sentAt: Timestamp | null;
   withdrawnAt: Timestamp | null;
+  /** The debit's `state` and `stateChangedAt` before it was disputed, which a withdrawal restores. */
+  previousState: DebitState | null;
+  previousStateChangedAt: Timestamp | null;
 }

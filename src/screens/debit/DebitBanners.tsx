@@ -19,11 +19,15 @@ import { useToast } from '../../hooks/useToast';
 import { setFlagDismissed } from '../../state/debitThunks';
 import { colors } from '../../theme/colors';
 
+interface DebitBannersProps {
+  item: WatchlistItem;
+  hasCharges: boolean;
+}
+
 export function DebitBanners({
   item: { debit, openFlags },
-}: {
-  item: WatchlistItem;
-}): ReactElement {
+  hasCharges,
+}: DebitBannersProps): ReactElement {
   const commit = useCommit();
   const showToast = useToast();
 

@@ -61,7 +61,7 @@ export function DebitDetailScreen({
   );
 
   const footer = (
-    <Row gap={10} align="stretch">
+    <Row gap={10} align="stretch" wrap>
       <Button
         label="Dispute"
         icon={MailIcon}
@@ -94,7 +94,6 @@ export function DebitDetailScreen({
 
 function StateButton({ debit }: { debit: RecurringDebit }): ReactElement {
   const changeDebitState = useDebitStateChange();
-  const style = styles.mainAction;
   if (debit.state === 'locked') {
     return (
       <Button
@@ -102,7 +101,7 @@ function StateButton({ debit }: { debit: RecurringDebit }): ReactElement {
         icon={LockOpenIcon}
         variant="secondary"
         onPress={() => changeDebitState(debit, 'active')}
-        style={style}
+        style={styles.action}
       />
     );
   }
@@ -113,7 +112,7 @@ function StateButton({ debit }: { debit: RecurringDebit }): ReactElement {
         icon={RotateCcwIcon}
         variant="secondary"
         onPress={() => changeDebitState(debit, 'active')}
-        style={style}
+        style={styles.action}
       />
     );
   }
@@ -123,12 +122,11 @@ function StateButton({ debit }: { debit: RecurringDebit }): ReactElement {
       icon={LockIcon}
       variant={debit.state === 'active' ? 'gold' : 'secondary'}
       onPress={() => changeDebitState(debit, 'locked')}
-      style={style}
+      style={styles.action}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 4 },
-  mainAction: { flex: 5 },
+  action: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { LinkButton } from '../../components/Button';
 import { ListCard } from '../../components/Card';
-import { UserIcon } from '../../components/icons';
+import { Trash2Icon, UserIcon } from '../../components/icons';
 import { ValueRow } from '../../components/ListRow';
 import { OptionList } from '../../components/OptionList';
 import { ScrollColumn, StackScreen } from '../../components/Screen';
@@ -42,6 +43,7 @@ interface DisputeEditorProps {
   charges: Charge[];
   suggestedCharge: Charge;
   onSent: (disputeId: string) => void;
+  onDiscarded: () => void;
 }
 
 export function DisputeEditor({
@@ -49,15 +51,18 @@ export function DisputeEditor({
   charges,
   suggestedCharge,
   onSent,
+  onDiscarded,
 }: DisputeEditorProps): ReactElement {
   const { debit } = item;
   const { holderName, disputesEmail } = useAppSelector(selectSettings);
-  const { choices, body, changeChoices, markSent } = useDisputeDraft(
+  const { choices, body, changeChoices, discardDraft, markSent } = useDisputeDraft(
     item,
     charges,
     suggestedCharge,
   );
-  const [sheetName, setSheetName] = useState<'charge' | 'reason' | 'email' | 'holder' | null>(null);
+  const [sheetName, setSheetName] = useState<
+    'charge' | 'reason' | 'email' | 'holder' | 'discard' | null
+  >(null);
   const [pendingChanges, setPendingChanges] = useState<Partial<DisputeChoices> | null>(null);
   const closeSheet = (): void => setSheetName(null);
   const outgoingBody = maskCardNumbers(body);
@@ -125,6 +130,13 @@ export function DisputeEditor({
           onReset={choices.editedBody === null ? undefined : () => setPendingChanges({})}
         />
         <DisputeCautions kind={debit.kind} />
+        {discardDraft && (
+          <LinkButton
+            label="Discard draft"
+            icon={Trash2Icon}
+            onPress={() => setSheetName('discard')}
+          />
+        )}
       </ScrollColumn>
 
       {sheetName === 'charge' && (
@@ -159,6 +171,16 @@ export function DisputeEditor({
       {sheetName === 'email' && <DisputesEmailSheet onSaved={closeSheet} onClose={closeSheet} />}
       {sheetName === 'holder' && (
         <HolderSheet onSaved={() => requestChange({})} onClose={closeSheet} />
+      )}
+      {sheetName === 'discard' && (
+        <ConfirmSheet
+          title="Discard this draft?"
+          message="Your choices and edits are lost. Nothing has been sent."
+          confirmLabel="Discard"
+          confirmVariant="danger"
+          onConfirm={() => discardDraft?.(onDiscarded)}
+          onClose={closeSheet}
+        />
       )}
       {pendingChanges && (
         <ConfirmSheet

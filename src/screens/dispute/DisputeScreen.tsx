@@ -19,6 +19,7 @@ export function DisputeScreen({ navigation, route }: StackRouteProps<'Dispute'>)
       item={item}
       charges={charges}
       suggestedCharge={suggestedCharge}
+      onDiscarded={navigation.goBack}
       onSent={(disputeId) => navigation.replace('SentDispute', { debitId, disputeId })}
     />
   );

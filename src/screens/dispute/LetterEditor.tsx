@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -17,7 +17,6 @@ interface LetterEditorProps {
 }
 
 export function LetterEditor({ body, onChangeBody, onReset }: LetterEditorProps): ReactElement {
-  const [contentHeight, setContentHeight] = useState(0);
   return (
     <Section
       title="Your letter"
@@ -38,10 +37,8 @@ export function LetterEditor({ body, onChangeBody, onReset }: LetterEditorProps)
           maxFontSizeMultiplier={metrics.maxFontScale}
           value={body}
           onChangeText={onChangeBody}
-          onContentSizeChange={({ nativeEvent }) =>
-            setContentHeight(nativeEvent.contentSize.height)
-          }
-          style={[styles.input, { minHeight: contentHeight }]}
+
+          style={styles.input}
         />
       </Card>
     </Section>

@@ -7,7 +7,7 @@ import type { DisputeDraft, DisputeReason } from '../../domain/dispute/types';
 import type { WatchlistItem } from '../../domain/watchlist';
 import { useCommit } from '../../hooks/useCommit';
 import { useAppSelector } from '../../hooks/useStore';
-import { markDisputeSent, saveDisputeDraft } from '../../state/disputeThunks';
+import { discardDisputeDraft, markDisputeSent, saveDisputeDraft } from '../../state/disputeThunks';
 import { selectDebitDisputes, selectSettings } from '../../state/selectors';
 
 const AUTOSAVE_DELAY_MS = 500;
@@ -24,6 +24,8 @@ interface DisputeDraftEditor {
   choices: DisputeChoices;
   body: string;
   changeChoices: (changes: Partial<DisputeChoices>) => void;
+  /** Undefined until a draft has been saved. */
+  discardDraft?: (onDiscarded: () => void) => void;
   markSent: (sentBody: string, onSaved: (disputeId: string) => void) => void;
 }
 
@@ -40,11 +42,7 @@ export function useDisputeDraft(
   );
   const hasUnsavedChangesRef = useRef(false);
   const [choices, setChoices] = useState<DisputeChoices>(() => ({
-    charge:
-      charges.find(
-        ({ date, amountCents }) =>
-          date === savedDraft?.chargeDate && -amountCents === savedDraft.chargeAmountCents,
-      ) ?? suggestedCharge,
+    charge: charges.find(({ id }) => id === savedDraft?.transactionId) ?? suggestedCharge,
     reason: savedDraft?.reason ?? suggestDisputeReason(debit, openFlags),
     isStopRequested: savedDraft?.isStopRequested ?? false,
     editedBody: savedDraft?.isBodyEdited ? savedDraft.body : null,
@@ -83,6 +81,13 @@ export function useDisputeDraft(
       hasUnsavedChangesRef.current = true;
       setChoices((previousChoices) => ({ ...previousChoices, ...changes }));
     },
+    discardDraft:
+      savedDraft &&
+      ((onDiscarded) =>
+        commit(discardDisputeDraft(debit.id), () => {
+          hasUnsavedChangesRef.current = false;
+          onDiscarded();
+        })),
     markSent(sentBody, onSaved) {
       commit(markDisputeSent({ ...draft, body: sentBody }), (disputeId) => {
         hasUnsavedChangesRef.current = false;

@@ -1,30 +1,33 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
 
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { formatCount } from '../../domain/countFormat';
 import { formatLongDate } from '../../domain/dateFormat';
-import { sumExpectedCharges, type ExpectedCharge } from '../../domain/forecast';
+import { sumExpectedCharges, type Forecast } from '../../domain/forecast';
 import { formatRand } from '../../domain/money';
 import { colors } from '../../theme/colors';
 
-interface CalendarDayProps {
-  date: CalendarDate;
-  isToday: boolean;
-  isInWindow: boolean;
-  charges: ExpectedCharge[];
-  onPress: () => void;
+export interface CalendarData {
+  today: CalendarDate;
+  forecast: Forecast;
+  onSelectDate: (date: CalendarDate) => void;
 }
 
-export function CalendarDay({
-  date,
-  isToday,
-  isInWindow,
-  charges,
-  onPress,
-}: CalendarDayProps): ReactElement {
+/** The calendar library creates the days, so they get the forecast from a context. */
+export const CalendarDataContext = createContext<CalendarData | null>(null);
+
+export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
+  const calendarData = use(CalendarDataContext);
+  if (!calendarData || !dateData) return null;
+  const { today, forecast, onSelectDate } = calendarData;
+  const date = dateData.dateString;
+  const isToday = date === today;
+  const isInWindow = date >= today && date <= forecast.endDate;
+  const charges = forecast.charges.filter((charge) => charge.date === date);
   const hasCharges = charges.length > 0;
   const chargesLabel = hasCharges
     ? `, ${formatCount(charges.length, 'debit')}, ${formatRand(sumExpectedCharges(charges))}`
@@ -34,7 +37,7 @@ export function CalendarDay({
     <Touchable
       aria-label={`${formatLongDate(date)}${chargesLabel}`}
       disabled={!isInWindow}
-      onPress={onPress}
+      onPress={() => onSelectDate(date)}
       style={styles.day}
     >
       <View style={[styles.number, isToday && styles.today]}>
@@ -43,7 +46,7 @@ export function CalendarDay({
           color={isToday ? colors.link : windowColor}
           maxFontSizeMultiplier={1.3}
         >
-          {Number(date.slice(8))}
+          {dateData.day}
         </AppText>
       </View>
       {hasCharges && <View testID="forecast-dot" style={styles.dot} />}

@@ -10,10 +10,9 @@ import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../components/icons';
 import { Row } from '../../components/Stack';
-import { toCalendarDate, toLocalDate, type CalendarDate } from '../../domain/calendarDate';
-import type { Forecast } from '../../domain/forecast';
+import { toCalendarDate, toLocalDate } from '../../domain/calendarDate';
 import { colors } from '../../theme/colors';
-import { CalendarDay } from './CalendarDay';
+import { CalendarDataContext, CalendarDay, type CalendarData } from './CalendarDay';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -25,17 +24,8 @@ const CALENDAR_THEME: CalendarProps['theme'] = {
 /** The library's header has no 44 pt targets, so the card draws its own. */
 const HiddenHeader = (): null => null;
 
-interface ForecastCalendarProps {
-  today: CalendarDate;
-  forecast: Forecast;
-  onSelectDate: (date: CalendarDate) => void;
-}
-
-export function ForecastCalendar({
-  today,
-  forecast,
-  onSelectDate,
-}: ForecastCalendarProps): ReactElement {
+export function ForecastCalendar(calendarData: CalendarData): ReactElement {
+  const { today, forecast } = calendarData;
   const [requestedMonthOffset, setRequestedMonthOffset] = useState(0);
   const maxMonthOffset = differenceInCalendarMonths(
     toLocalDate(forecast.endDate),
@@ -76,26 +66,18 @@ export function ForecastCalendar({
           </AppText>
         ))}
       </Row>
-      <Calendar
-        key={monthOffset}
-        initialDate={toCalendarDate(month)}
-        firstDay={1}
-        hideExtraDays
-        customHeader={HiddenHeader}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-        dayComponent={({ date }) =>
-          date && (
-            <CalendarDay
-              date={date.dateString}
-              isToday={date.dateString === today}
-              isInWindow={date.dateString >= today && date.dateString <= forecast.endDate}
-              charges={forecast.charges.filter((charge) => charge.date === date.dateString)}
-              onPress={() => onSelectDate(date.dateString)}
-            />
-          )
-        }
-      />
+      <CalendarDataContext value={calendarData}>
+        <Calendar
+          key={monthOffset}
+          initialDate={toCalendarDate(month)}
+          firstDay={1}
+          hideExtraDays
+          customHeader={HiddenHeader}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
+          dayComponent={CalendarDay}
+        />
+      </CalendarDataContext>
     </Card>
   );
 }

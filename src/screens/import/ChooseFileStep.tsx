@@ -6,9 +6,9 @@ import { FileUpIcon, FileXIcon } from '../../components/icons';
 import { GlowingIcon, MessageView } from '../../components/MessageView';
 import { ScrollColumn, StackScreen } from '../../components/Screen';
 import { Section } from '../../components/SectionHeader';
-import { Column } from '../../components/Stack';
 import { getBankLabel } from '../../domain/banks';
 import type { FileRefusal } from '../../domain/statement/types';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectBank } from '../../state/selectors';
 import { colors } from '../../theme/colors';
@@ -20,6 +20,7 @@ interface ChooseFileStepProps {
 
 export function ChooseFileStep({ refusal, onChooseFile }: ChooseFileStepProps): ReactElement {
   const bank = useAppSelector(selectBank);
+  useAnnouncement(refusal && `${refusal.message} ${refusal.detail}`);
   return (
     <StackScreen
       footer={
@@ -31,21 +32,20 @@ export function ChooseFileStep({ refusal, onChooseFile }: ChooseFileStepProps): 
       }
     >
       <ScrollColumn>
-        <Column aria-live="polite">
-          {refusal ? (
-            <MessageView
-              picture={<GlowingIcon icon={FileXIcon} color={colors.danger} />}
-              title={refusal.message}
-              message={refusal.detail}
-            />
-          ) : (
-            <MessageView
-              picture={<GlowingIcon icon={FileUpIcon} color={colors.link} />}
-              title="Choose a CSV statement"
-              message="Wagter reads it on this phone, and saves nothing until you’ve checked it."
-            />
-          )}
-        </Column>
+        {refusal ? (
+          <MessageView
+            picture={<GlowingIcon icon={FileXIcon} color={colors.danger} />}
+            title={refusal.message}
+            message={refusal.detail}
+          />
+        ) : (
+          <MessageView
+            picture={<GlowingIcon icon={FileUpIcon} color={colors.link} />}
+            title="Choose a CSV statement"
+            message="Wagter reads it on this phone, and saves nothing until you’ve checked it."
+          />
+        )}
+
         <Section title={`Getting a CSV from ${getBankLabel(bank)}`}>
           <CsvInstructions />
         </Section>

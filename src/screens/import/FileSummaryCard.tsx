@@ -27,7 +27,7 @@ export function FileSummaryCard({
   const status = problem
     ? { text: 'Needs your help to read', color: colors.flag }
     : BALANCE_PRESENTATIONS[balanceCheck.status];
-  const hasWarning = status.color === colors.flag;
+  const hasWarning = problem !== null || balanceCheck.status === 'disagrees';
   return (
     <Card>
       <Row>

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Column } from '../../components/Stack';
+import type { StackRouteProps } from '../../navigation/routes';
 import { ChooseFileStep } from './ChooseFileStep';
 import { ProgressStep } from './ProgressStep';
 import { ReviewStep } from './ReviewStep';
@@ -11,13 +12,15 @@ import { useStatementImport } from './useStatementImport';
 
 const STEP_INDEX_BY_STAGE = { choose: 0, reading: 0, review: 1, saving: 1, summary: 2 };
 
-export function ImportScreen(): ReactElement {
+export function ImportScreen({ navigation }: StackRouteProps<'Import'>): ReactElement {
   const { state, progress, chooseFile, changeSource, confirmImport, restartImport } =
     useStatementImport();
 
-  // Back steps from the review to the file choice, and waits while a save is running.
-  usePreventRemove(state.stage === 'review' || state.stage === 'saving', () => {
-    if (state.stage === 'review') restartImport();
+  // Back steps from the review to the file choice. Nothing leaves the screen during a save.
+  usePreventRemove(state.stage === 'review' || state.stage === 'saving', ({ data: { action } }) => {
+    if (state.stage === 'saving') return;
+    if (action.type === 'GO_BACK' || action.type === 'POP') restartImport();
+    else navigation.dispatch(action);
   });
 
   return (

@@ -105,7 +105,7 @@ function Statistic({
       >
         {formatInteger(count)}
       </AppText>
-      <AppText variant="fine" align="center">
+      <AppText variant="fine" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </Column>

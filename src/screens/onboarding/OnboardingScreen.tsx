@@ -100,8 +100,11 @@ export function OnboardingScreen(): ReactElement {
           <>
             <Button label="Get started" onPress={showNextStep} />
             <RestoreFlow
-              renderTrigger={(startRestore) => (
-                <LinkButton label="Restore from an export" onPress={startRestore} />
+              renderTrigger={(startRestore, isBusy) => (
+                <LinkButton
+                  label={isBusy ? 'Opening the export…' : 'Restore from an export'}
+                  onPress={startRestore}
+                />
               )}
             />
           </>

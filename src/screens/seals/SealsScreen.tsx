@@ -9,10 +9,15 @@ import { selectSealProgress } from '../../state/selectors';
 import { metrics } from '../../theme/metrics';
 import { SealTile } from './SealTile';
 
+/** Above this, a seal's name needs a tile of twice the width. */
+const LARGE_FONT_SCALE = 1.5;
+
 export function SealsScreen(): ReactElement {
   const seals = useAppSelector((state) => state.snapshot.seals);
   const progress = useAppSelector(selectSealProgress);
-  const columnCount = useWindowDimensions().width >= metrics.wideBreakpoint ? 4 : 2;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= metrics.wideBreakpoint;
+  const columnCount = (isWide ? 4 : 2) / (fontScale > LARGE_FONT_SCALE ? 2 : 1);
   const earnedSeals = seals.filter(({ earnedAt }) => earnedAt !== null);
   const orderedSeals = [...earnedSeals, ...seals.filter(({ earnedAt }) => earnedAt === null)];
   return (
@@ -29,7 +34,7 @@ export function SealsScreen(): ReactElement {
                 key={seal.id}
                 seal={seal}
                 progress={progress[seal.id]}
-                badgeSize={columnCount === 4 ? 96 : 62}
+                badgeSize={isWide ? 96 : 62}
               />
             ))}
           </Row>

@@ -45,6 +45,7 @@ export function DeleteAccountCard(): ReactElement {
           ]}
           submitLabel="Delete everything"
           submitVariant="danger"
+          shouldConfirmDiscard={false}
           onSubmit={() => deleting.run()}
           onClose={() => setIsSheetOpen(false)}
         />
