@@ -4,6 +4,7 @@ import { groupBy } from '../domain/collections';
 import type { RecurringDebit } from '../domain/debit';
 import type { ChangeContext } from './derivedData';
 import { deleteRows, insertRows, selectRows, updateRows } from './rows';
+import { readSnapshot } from './snapshot';
 import type { SqlDatabase } from './sqlDatabase';
 import { debitsTable, disputesTable, flagsTable } from './tables';
 
@@ -17,7 +18,7 @@ export function saveDetectedDebits(
   const { debits, debitIdByTransactionId, mergedDebitIds } = reconcileDebits({
     detectedDebits,
     savedDebits,
-    savedDebitIdByTransactionId: readDebitIdByTransactionId(database),
+    savedCharges: readSnapshot(database).charges,
     actedOnDebitIds: readActedOnDebitIds(database),
     now,
     createId,
@@ -33,14 +34,6 @@ export function saveDetectedDebits(
   for (const { id } of savedDebits) {
     if (!remainingIds.has(id)) deleteRows(database, debitsTable, { id });
   }
-}
-
-function readDebitIdByTransactionId(database: SqlDatabase): Map<string, string> {
-  const rows = database.getAllSync<{ id: string; debitId: string }>(
-    'SELECT id, debitId FROM transactions WHERE debitId IS NOT NULL',
-    [],
-  );
-  return new Map(rows.map(({ id, debitId }) => [id, debitId]));
 }
 
 function readActedOnDebitIds(database: SqlDatabase): Set<string> {

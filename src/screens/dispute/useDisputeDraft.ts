@@ -42,7 +42,7 @@ export function useDisputeDraft(
   );
   const hasUnsavedChangesRef = useRef(false);
   const [choices, setChoices] = useState<DisputeChoices>(() => ({
-    charge: charges.find(({ id }) => id === savedDraft?.transactionId) ?? suggestedCharge,
+    charge: (savedDraft && findDraftCharge(savedDraft, charges)) ?? suggestedCharge,
     reason: savedDraft?.reason ?? suggestDisputeReason(debit, openFlags),
     isStopRequested: savedDraft?.isStopRequested ?? false,
     editedBody: savedDraft?.isBodyEdited ? savedDraft.body : null,
@@ -95,4 +95,13 @@ export function useDisputeDraft(
       });
     },
   };
+}
+
+/** An undone import clears `transactionId`, and importing the file again gives the charge a new id. */
+function findDraftCharge(draft: DisputeDraft, charges: Charge[]): Charge | undefined {
+  return charges.find(({ id, date, amountCents }) =>
+    draft.transactionId
+      ? id === draft.transactionId
+      : date === draft.chargeDate && -amountCents === draft.chargeAmountCents,
+  );
 }

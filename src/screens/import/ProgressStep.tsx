@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { LinkButton } from '../../components/Button';
 import { FileSearchIcon } from '../../components/icons';
@@ -6,6 +7,7 @@ import { GlowingIcon, MessageView } from '../../components/MessageView';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollColumn, StackScreen } from '../../components/Screen';
 import { colors } from '../../theme/colors';
+import { metrics } from '../../theme/metrics';
 
 interface ProgressStepProps {
   title: string;
@@ -29,9 +31,18 @@ export function ProgressStep({
           message={fileName}
         >
           <ProgressBar fraction={progress} accessibilityLabel={title} />
-          {onCancel && <LinkButton label="Cancel" onPress={onCancel} />}
+          {/* The spinner runs on the UI thread, so it keeps moving while a save blocks JavaScript. */}
+          {onCancel ? (
+            <LinkButton label="Cancel" onPress={onCancel} />
+          ) : (
+            <ActivityIndicator color={colors.link} style={styles.spinner} />
+          )}
         </MessageView>
       </ScrollColumn>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  spinner: { height: metrics.touchTarget },
+});
