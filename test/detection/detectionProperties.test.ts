@@ -64,7 +64,10 @@ async function importFiles(files) {
     saved = reconcileDebits({
       detectedDebits: detectDebits(ledger),
       savedDebits: saved.debits,
-      savedDebitIdByTransactionId: saved.debitIdByTransactionId,
+      savedCharges: ledger.flatMap((transaction) => {
+        const debitId = saved.debitIdByTransactionId.get(transaction.id);
+        return debitId ? [{ ...transaction, debitId, isReturned: false }] : [];
+      }),
       actedOnDebitIds: new Set(),
       now: '2026-06-01T08:00:00.000Z',
       createId: () => `debit-${(idCount += 1)}`,

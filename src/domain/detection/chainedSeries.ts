@@ -1,7 +1,6 @@
 import { sumBy } from '../collections';
 import { CADENCES, type Cadence } from '../debit';
 import { PERIOD_DAYS } from '../schedule/periods';
-
 import { buildChains } from './chains';
 import { isFortnightly, removeRepeats } from './rhythm';
 import {

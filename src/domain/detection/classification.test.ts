@@ -15,6 +15,10 @@ test.each([
   ['Eft Debit Order (9912345678): Safe Cover (4002187)', 'SAFE COVER', '4002187'],
   ['DEBIT TRANSFER CITY OF PE4002187', 'CITY OF PE', '4002187'],
   ['DebiCheck Debit Order (9912345678): (4002187)', '', '4002187'],
+  ['Acb Debit:External Settlement Safe Cover 4002187', 'SAFE COVER', '4002187'],
+  ['ACB DEBIT:EXTERNAL MULTID FOR-SAFE COVER 4002187', 'SAFE COVER', '4002187'],
+  ['MEDICAL AID CONTRIBUTION SAFE COVER 4002187', 'SAFE COVER', '4002187'],
+  ['ACCOUNT PAYMENT SAFE COVER 4002187', 'SAFE COVER', '4002187'],
   ['DEBIT ORDER REF 4002187', '', '4002187'],
   ['DEBIT ORDER SAFE COVER ADMIN FEE 4002187', 'SAFE COVER ADMIN FEE', '4002187'],
 ])(
@@ -34,6 +38,14 @@ test.each([
   'TJEKKAART-AANKOOP C*TUNEBOX 5222*0000 03 MRT',
   'Recurring Card Purchase: Tunebox Amsterdam (Card 0000)',
   'Card Purchase PAYPAL *TUNEBOX',
+  'Card on file Tunebox',
+  'Apple Pay Tunebox',
+  'Phone Tap Tunebox Cape Town, Apple Pay on a phone',
+  'Card Purchase Tunebox, United States 11.50 USD (@ rate R17.55), Online transaction',
+  'POS Purchase Chq Card Tunebox 400000*0000 13 Jan',
+  'Card Purchase With Cashback Tunebox 400000*0000',
+  'S2S*Tunebox 400000*0000 03 DEC',
+  'HPY*Tunebox 400000*0000 03 DEC',
   'TUNEBOX****0000',
   'TUNEBOXLONDONGB',
 ])('"%s" is a card charge of TUNEBOX without a reference', async (description) => {
@@ -41,6 +53,22 @@ test.each([
     normalizedKey: 'TUNEBOX',
     reference: null,
     wording: { kind: 'card' },
+  });
+});
+
+test.each([
+  'IBANK PAYMENT TO FIRSTRAND BANK Landlord',
+  'IB FUTURE-DATED PAYMENT TO LANDLORD',
+  'ELECTRONIC BANKING PAYMENT TO LANDLORD',
+  'IMDTE DIGITAL PMT ABSA BANK Landlord',
+  'DIGITAL TRANSF DT 90-0000-0000 ABSA BANK Landlord',
+  'Payshap Ext Debit Landlord',
+  'Payment Out Landlord',
+  'Immediate Capitec Pay Payment: Landlord',
+])('"%s" is a payment to LANDLORD', async (description) => {
+  expect(await classifyDescription(description)).toMatchObject({
+    normalizedKey: 'LANDLORD',
+    wording: { kind: 'ownPayment' },
   });
 });
 
@@ -56,6 +84,13 @@ test.each([
   ['AUTOBANK CASH WITHDRAWAL AT PAARL 907144613', 'cashOrPrepaid'],
   ['Electricity 04123456789', 'cashOrPrepaid'],
   ['IB PAYMENT TO LANDLORD 4002187', 'ownPayment'],
+  ['Send Money App Dr Send 27600000000', 'cashOrPrepaid'],
+  ['CELLPHONE INSTANTMON CASH TO 0600000000', 'cashOrPrepaid'],
+  ['OVERDRAFT INTEREST', 'itemFee'],
+  ['DECLINED FOREIGN T 400000*0000 19 NOV', 'itemFee'],
+  ['Live Better Interest Sweep', 'savingsSweep'],
+  ['Byc Debit 62000000000', 'savingsSweep'],
+  ['Credit Card Payment', 'unstated'],
   ['HILLTOP SCHOOL FEES', 'unstated'],
 ])('"%s" is of kind %s', async (description, expectedKind) => {
   expect((await classifyDescription(description)).wording.kind).toBe(expectedKind);
@@ -69,6 +104,11 @@ test.each([
   ['Banking App External Payment: Swim Class SWIM CLASS', 'SWIM CLASS'],
   ['DAILY24 400000*0000', 'DAILY24'],
   ['HOËRSKOOL FONDS', 'HOËRSKOOL FONDS'],
+  ['Transfer', 'TRANSFER'],
+  ['Insurance Premium', 'INSURANCE PREMIUM'],
+  ['INSURANCE PREMIUM 4002187', ''],
+  ['LOAN REPAYMENT 4002187', 'LOAN REPAYMENT'],
+  ['RE-DIRECTED FEES FROM 62000000000', 'RE-DIRECTED FEES'],
   ['', ''],
 ])('the key of "%s" is "%s"', async (description, expectedKey) => {
   expect((await classifyDescription(description)).normalizedKey).toBe(expectedKey);

@@ -1,6 +1,7 @@
-import { groupBy, sumBy } from '../collections';
+import { groupBy } from '../collections';
 import type { Cadence, DebitKind, DebitPattern } from '../debit';
 import { inferSchedule } from '../schedule/scheduleInference';
+import { summarizeCharges } from './chargeSummary';
 import type { ClassifiedTransaction } from './classification';
 import { createMerchantName } from './merchantName';
 import { findMerchantSeries } from './merchantSeries';
@@ -10,7 +11,6 @@ import { removeRepeats } from './rhythm';
 import {
   compareTransactions,
   excludeSeries,
-  getFirstItem,
   getLastItem,
   splitCharges,
   type Charges,
@@ -34,7 +34,8 @@ const NO_TIMING: Timing = {
 };
 
 function canBeDebit({ amountCents, wording }: ClassifiedTransaction): boolean {
-  if (amountCents >= 0 || wording.kind === 'itemFee') return false;
+  if (amountCents >= 0 || wording.kind === 'itemFee' || wording.kind === 'savingsSweep')
+    return false;
   return wording.kind !== 'cashOrPrepaid' || wording.hasRiskWord;
 }
 
@@ -61,19 +62,13 @@ function describeDebit(
   returnedCharges: ReadonlySet<ClassifiedTransaction>,
 ): DetectedDebit {
   const lastCharge = getLastItem(charges);
-  const paidCharges = charges.filter((charge) => !returnedCharges.has(charge));
-  const countedCharges = paidCharges.length > 0 ? paidCharges : charges;
-  const totalCents = sumBy(countedCharges, (charge) => -charge.amountCents);
   return {
     merchantName: createMerchantName(charges),
     normalizedKey: lastCharge.normalizedKey,
     reference: selectReference(charges),
     kind: getDebitKind(lastCharge),
     ...inferTiming(charges, cadence),
-    meanAmountCents: Math.round(totalCents / countedCharges.length),
-    lastAmountCents: -getLastItem(countedCharges).amountCents,
-    lastDate: lastCharge.date,
-    firstSeenDate: getFirstItem(charges).date,
+    ...summarizeCharges(charges, (charge) => returnedCharges.has(charge)),
     transactionIds: charges.map((charge) => charge.id),
     returnedTransactionIds: charges
       .filter((charge) => returnedCharges.has(charge))

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import type { RecurringDebit } from '../debit';
+import type { Charge, RecurringDebit } from '../debit';
 import type { DetectedDebit } from './debitDetection';
 import { getAmountDifference } from './series';
 import { isReadableName } from './wording';
@@ -28,13 +28,16 @@ function compareMatches(left: DebitMatch, right: DebitMatch): number {
 export function matchByTransactions(
   savedDebits: readonly RecurringDebit[],
   detectedDebits: readonly DetectedDebit[],
-  savedDebitIdByTransactionId: ReadonlyMap<string, string>,
+  savedCharges: readonly Charge[],
 ): DebitMatch[] {
   const savedDebitsById = new Map(savedDebits.map((debit) => [debit.id, debit]));
+  const savedDebitsByChargeId = new Map(
+    savedCharges.map(({ id, debitId }) => [id, savedDebitsById.get(debitId)]),
+  );
   const bestMatches = new Map<RecurringDebit, DebitMatch>();
   for (const detectedDebit of detectedDebits) {
     const sharedIdsBySavedDebit = groupBy(detectedDebit.transactionIds, (transactionId) =>
-      savedDebitsById.get(savedDebitIdByTransactionId.get(transactionId) ?? ''),
+      savedDebitsByChargeId.get(transactionId),
     );
     sharedIdsBySavedDebit.forEach((sharedIds, savedDebit) => {
       if (!savedDebit) return;

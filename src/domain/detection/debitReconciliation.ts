@@ -1,6 +1,7 @@
 import type { Timestamp } from '../calendarDate';
 import { compareStrings, groupBy } from '../collections';
-import type { DebitPattern, RecurringDebit } from '../debit';
+import type { Charge, DebitPattern, RecurringDebit } from '../debit';
+import { summarizeCharges } from './chargeSummary';
 import type { DetectedDebit } from './debitDetection';
 import { matchByPattern, matchByTransactions } from './debitMatching';
 import { getFirstItem } from './series';
@@ -9,7 +10,8 @@ export interface ReconciliationInput {
   detectedDebits: readonly DetectedDebit[];
   /** Deleted debits included. */
   savedDebits: readonly RecurringDebit[];
-  savedDebitIdByTransactionId: ReadonlyMap<string, string>;
+  /** The charges of `savedDebits` that are still in the ledger, oldest first within a debit. */
+  savedCharges: readonly Charge[];
   /** The debits that were renamed, deleted or changed state, or have a dismissal or dispute. */
   actedOnDebitIds: ReadonlySet<string>;
   now: Timestamp;
@@ -79,10 +81,10 @@ function updateDebit(
 
 /** Gives each detected debit the identity of the saved debit that it continues, or a new one. */
 export function reconcileDebits(input: ReconciliationInput): Reconciliation {
-  const { detectedDebits, savedDebits, savedDebitIdByTransactionId, actedOnDebitIds } = input;
+  const { detectedDebits, savedDebits, savedCharges, actedOnDebitIds } = input;
   const isActedOn = (debit: RecurringDebit): boolean => actedOnDebitIds.has(debit.id);
 
-  const matches = matchByTransactions(savedDebits, detectedDebits, savedDebitIdByTransactionId);
+  const matches = matchByTransactions(savedDebits, detectedDebits, savedCharges);
   const listUnmatchedActedOnDebits = (): RecurringDebit[] => {
     const matchedDebits = new Set(matches.map((match) => match.savedDebit));
     return savedDebits.filter((debit) => isActedOn(debit) && !matchedDebits.has(debit));
@@ -108,10 +110,12 @@ export function reconcileDebits(input: ReconciliationInput): Reconciliation {
     return debit;
   });
 
-  const retainedDebits = listUnmatchedActedOnDebits();
-  const retainedIds = new Set(retainedDebits.map((debit) => debit.id));
-  savedDebitIdByTransactionId.forEach((debitId, transactionId) => {
-    if (retainedIds.has(debitId)) debitIdByTransactionId.set(transactionId, debitId);
+  const savedChargesByDebitId = groupBy(savedCharges, (charge) => charge.debitId);
+  const retainedDebits = listUnmatchedActedOnDebits().map((debit) => {
+    const charges = savedChargesByDebitId.get(debit.id);
+    if (!charges) return debit;
+    charges.forEach(({ id }) => debitIdByTransactionId.set(id, debit.id));
+    return { ...debit, ...summarizeCharges(charges, (charge) => charge.isReturned) };
   });
   return { debits: [...debits, ...retainedDebits], debitIdByTransactionId, mergedDebitIds };
 }

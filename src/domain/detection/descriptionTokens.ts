@@ -1,3 +1,5 @@
+import { PROCESSOR_PREFIX_PATTERN } from './vocabulary';
+
 /** Stands in a template for a code, date, amount or other token that ends a name. */
 export const BOUNDARY = '|';
 /** Stands in a template for a masked card number. */
@@ -37,7 +39,6 @@ export interface DescriptionToken {
 
 function extractWords(text: string): string {
   return text
-    .replace(/^[A-Z]{1,2}\*/, '')
     .replace(/[^A-ZÀ-Ý0-9&'.@-]+/g, ' ')
     .replace(/(^| )[.'-]+|[.'-]+( |$)/g, ' ')
     .replace(/@/g, ` ${BOUNDARY} `)
@@ -58,7 +59,8 @@ function parseCodeToken(text: string): DescriptionToken {
 }
 
 /** Parses one upper-case, space-delimited token of a description. */
-export function parseDescriptionToken(token: string): DescriptionToken {
+export function parseDescriptionToken(rawToken: string): DescriptionToken {
+  const token = rawToken.replace(PROCESSOR_PREFIX_PATTERN, '');
   if (!/\d/.test(token)) return { template: extractWords(token), codes: [] };
   const textBeforeCard = MASKED_CARD_PATTERN.exec(token)?.[1];
   if (textBeforeCard !== undefined) {

@@ -11,6 +11,8 @@ export const MAX_REPEAT_DAYS: Record<Cadence, number> = { weekly: 2, monthly: 14
 export const MAX_DOUBLE_CHARGE_DAYS = 3;
 
 const FORTNIGHT_DAYS = { min: 13, max: 15 };
+/** A debit on the first and third Friday waits three weeks in a month with five Fridays. */
+const FIFTH_WEEK_INTERVAL_DAYS = 21;
 const MIN_FORTNIGHTLY_SHARE = 0.75;
 /** The interval that follows an early December run. */
 const MAX_CONSECUTIVE_MONTH_DAYS = 50;
@@ -34,7 +36,11 @@ export function isFortnightly(charges: Charges): boolean {
   const fortnightCount = intervals.filter(
     (days) => days >= FORTNIGHT_DAYS.min && days <= FORTNIGHT_DAYS.max,
   ).length;
-  return fortnightCount >= Math.max(2, intervals.length * MIN_FORTNIGHTLY_SHARE);
+  const fifthWeekCount = intervals.filter((days) => days === FIFTH_WEEK_INTERVAL_DAYS).length;
+  return (
+    fortnightCount >= 2 &&
+    fortnightCount + fifthWeekCount >= intervals.length * MIN_FORTNIGHTLY_SHARE
+  );
 }
 
 /** Returns whether `charge`, `elapsedDays` after the one before, can be December's early run. */
@@ -108,12 +114,12 @@ function fitsCadence(charges: Charges, cadence: Cadence): boolean {
 
 /**
  * Returns the cadence of `charges` as a whole. Up to half of the intervals may be odd, and a few
- * periods may hold a second charge. With `isOneContract`, two consecutive months are enough.
+ * periods may hold a second charge. With `isOneDebit`, two consecutive months are enough.
  */
-export function findCadence(charges: Charges, isOneContract: boolean): Cadence | null {
+export function findCadence(charges: Charges, isOneDebit: boolean): Cadence | null {
   if (charges.length < 2) return null;
   const cadence =
     CADENCES.find((candidate) => fitsCadence(charges, candidate)) ??
-    (isOneContract && isPairInConsecutiveMonths(charges) ? 'monthly' : null);
+    (isOneDebit && isPairInConsecutiveMonths(charges) ? 'monthly' : null);
   return cadence && !isFortnightly(charges) ? cadence : null;
 }

@@ -1,7 +1,13 @@
 import type { Cadence } from '../debit';
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
-import { countPeriods, isAroundDisplacedCharge, listIntervals, removeRepeats } from './rhythm';
+import {
+  countPeriods,
+  isAroundDisplacedCharge,
+  isEarlyDecemberRun,
+  listIntervals,
+  removeRepeats,
+} from './rhythm';
 import {
   MAX_PRICE_CHANGE,
   NEAR_AMOUNT_TOLERANCE,
@@ -11,7 +17,8 @@ import {
   type Series,
 } from './series';
 
-export type AmountRelation = 'samePrice' | 'sameRoundAmount' | 'near' | 'changed' | 'unrelated';
+export type AmountRelation =
+  'samePrice' | 'sameRoundAmount' | 'near' | 'similar' | 'changed' | 'unrelated';
 
 /**
  * `steady` and `loose` are one period apart, on and off the day of the charges before. `missed`
@@ -25,6 +32,8 @@ export interface Link {
   timing: LinkTiming;
 }
 
+/** The difference between two amounts that vary by a few percent around one mean. */
+const SIMILAR_AMOUNT_TOLERANCE = 0.15;
 /** People choose multiples of R50 for fuel and payments, so these repeat by chance. */
 const ROUND_AMOUNT_CENTS = 5000;
 /** A billing system keeps to its day within a weekend's posting delay; a habit wanders. */
@@ -42,6 +51,7 @@ function relateAmounts(
     return later.amountCents % ROUND_AMOUNT_CENTS === 0 ? 'sameRoundAmount' : 'samePrice';
   }
   if (difference <= NEAR_AMOUNT_TOLERANCE) return 'near';
+  if (difference <= SIMILAR_AMOUNT_TOLERANCE) return 'similar';
   return difference <= MAX_PRICE_CHANGE ? 'changed' : 'unrelated';
 }
 
@@ -74,12 +84,31 @@ export function listLinks(series: Series): Link[] {
     const isDisplaced =
       earlier.amountCents === later.amountCents &&
       isAroundDisplacedCharge(intervals, index, cadence);
-    return { amounts, timing: isDisplaced ? 'loose' : 'odd' };
+    const isPaidEarly =
+      amounts === 'samePrice' &&
+      later.wording.kind !== 'card' &&
+      isEarlyDecemberRun(later, intervalDays, cadence);
+    return { amounts, timing: isDisplaced || isPaidEarly ? 'loose' : 'odd' };
   });
+}
+
+function isConsecutive({ timing }: Link): boolean {
+  return timing === 'steady' || timing === 'loose';
+}
+
+/** Counts the links in the longest run without a missed or odd period. */
+export function countLongestRun(links: readonly Link[]): number {
+  let runLength = 0;
+  let longestLength = 0;
+  for (const link of links) {
+    runLength = isConsecutive(link) ? runLength + 1 : 0;
+    longestLength = Math.max(longestLength, runLength);
+  }
+  return longestLength;
 }
 
 export function isMostlyConsecutive(series: Series): boolean {
   const links = listLinks(series);
-  const consecutiveLinks = links.filter(({ timing }) => timing === 'steady' || timing === 'loose');
+  const consecutiveLinks = links.filter(isConsecutive);
   return consecutiveLinks.length >= links.length * MIN_CONSECUTIVE_SHARE[series.cadence];
 }

@@ -45,6 +45,41 @@ describe('recurring charges without a contract reference', () => {
       buildOutflows('Veggie Crate', 289, listDatesEvery(7, '2026-01-07', 4)),
       '4 weekly 28900',
     ],
+    [
+      'a weekly bill that varies by a few percent',
+      buildOutflows(
+        'Lawn Crew',
+        [300, 328, 296, 322, 291, 319],
+        listDatesEvery(7, '2026-01-07', 6),
+      ),
+      '6 weekly 31900',
+    ],
+    [
+      'a bill that is paid early in December',
+      buildOutflows('FIBRE CO', 849, ['2025-11-25', '2025-12-12']),
+      '2 monthly 84900',
+    ],
+    [
+      'a loan that is paid by hand, with top-ups and off its day',
+      buildOutflows(
+        'IB PAYMENT TO HOME LOAN',
+        [1400, 350, 3100, 1400, 2800, 2500, 2700, 2950, 3100, 2200, 1800],
+        [
+          '01-02',
+          '01-07',
+          '02-19',
+          '03-01',
+          '03-24',
+          '04-25',
+          '05-25',
+          '06-26',
+          '07-24',
+          '08-25',
+          '09-14',
+        ].map((monthDay) => `2026-${monthDay}`),
+      ),
+      '9 monthly 180000',
+    ],
     ['rent', buildOutflows('Rent', 8500), '3 monthly 850000'],
     ['a variable bill', buildOutflows('Harbour Water', [412.3, 905.1, 633.75]), '3 monthly 63375'],
     [
@@ -99,6 +134,22 @@ describe('recurring charges without a contract reference', () => {
     expect(summarizeDebits(debits)).toEqual(['14 monthly 20200']);
   });
 
+  test('a short variable bill is found beside another merchant with its first word', async () => {
+    const debits = await detectInRows(
+      buildOutflows('City Water', [412, 505, 455]),
+      buildOutflows('City Books', [390, 120, 480, 610], listDatesEvery(11, '2026-01-20', 4)),
+    );
+    expect(summarizeDebits(debits)).toEqual(['3 monthly 45500']);
+  });
+
+  test('a yearly plan under its own name is found among purchases', async () => {
+    const debits = await detectInRows(
+      buildOutflows(`${STORE} PRIME`, 899, ['2025-03-10', '2026-03-10']),
+      buildOutflows(STORE, [740, 120, 980, 310], listDatesEvery(47, '2025-04-20', 4)),
+    );
+    expect(summarizeDebits(debits)).toEqual(['2 annual 89900']);
+  });
+
   test('a bill is found beside a shop whose name starts alike', async () => {
     const shopDates = listDatesEvery(9, '2026-01-03', 20);
     const debits = await detectInRows(
@@ -150,6 +201,42 @@ describe('spending that is not a debit', () => {
         [500, 431.2, 500, 612.8],
         ['2026-02-12', '2026-02-25', '2026-03-12', '2026-03-14'],
       ),
+    ],
+    [
+      'two taps at a till a month apart',
+      buildOutflows('Phone Tap Greenleaf', [612.4, 598.15], TWO_MONTHS),
+    ],
+    [
+      'weekly fuel by card at similar amounts',
+      buildOutflows(
+        'POS PURCHASE MOTORSTOP',
+        [600, 656, 592, 644, 582, 638],
+        weeklyDates.slice(0, 6),
+      ),
+    ],
+    ['a monthly savings sweep', buildOutflows('Live Better Interest Sweep', [1.1, 1.65, 3.4])],
+    [
+      'a round amount in late November and early December',
+      buildOutflows('IB PAYMENT TO SIPHO', 200, ['2025-11-25', '2025-12-12']),
+    ],
+    [
+      'a payment on every first and third Wednesday',
+      buildOutflows('Lawn Crew', 162.63, [
+        '2025-10-15',
+        '2025-11-05',
+        '2025-11-19',
+        '2025-12-03',
+        '2025-12-17',
+        '2026-01-07',
+      ]),
+    ],
+    [
+      'three monthly visits to one branch of a chain',
+      [
+        ...buildOutflows('Greenleaf North', [412, 505, 455]),
+        ...buildOutflows('Greenleaf South', [390, 120], ['2026-01-20', '2026-01-31']),
+        ...buildOutflows('Greenleaf Bay', [480, 610], ['2026-02-03', '2026-02-22']),
+      ],
     ],
     ['monthly cash', buildOutflows('ATM WITHDRAWAL PAARL', 1000)],
     ['monthly airtime', buildOutflows('AIRTIME DEBIT 0600000000', 99)],

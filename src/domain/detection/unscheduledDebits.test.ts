@@ -42,3 +42,19 @@ test('frequent purchases that carry a slip number are not listed', async () => {
   );
   expect(await detectInRows(rides)).toEqual([]);
 });
+
+test('two policies in a first month are each seen once', async () => {
+  const debits = await detectInRows(
+    buildOutflow('2026-03-02', 'SAFE LIFE 50001111', 120),
+    buildOutflow('2026-03-02', 'SAFE LIFE 50002222', 870),
+  );
+  expect(debits.map((debit) => debit.reference)).toEqual(['50001111', '50002222']);
+});
+
+test('one amount under changing references is one irregular debit', async () => {
+  const debits = await detectInRows(
+    buildOutflow('2026-03-02', 'FAST CASH 50001111', 99),
+    buildOutflow('2026-03-13', 'FAST CASH 50002222', 99),
+  );
+  expect(debits).toMatchObject([{ cadence: null, transactionIds: ['0', '1'] }]);
+});

@@ -1,7 +1,9 @@
 import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
+import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
+import { splitByAmount } from './priceGroups';
 import { findStableReferences, readsAsDebitOrder } from './references';
-import { getLastItem, splitCharges, type Charges } from './series';
+import { getFirstItem, getLastItem, splitCharges, type Charges } from './series';
 import { isReadableName } from './wording';
 
 /** More recent amounts than this, without a type word, are purchases that carry a till number. */
@@ -18,6 +20,17 @@ function isListed(charges: Charges, ledgerEndDayNumber: number): boolean {
   return hasTypeWord || amountCount <= MAX_UNTYPED_AMOUNT_COUNT;
 }
 
+/** In a first month no reference has repeated yet, but two policies differ in it and in amount. */
+function areSeparateContracts(charges: Charges): boolean {
+  const spanDays = getLastItem(charges).dayNumber - getFirstItem(charges).dayNumber;
+  const references = new Set(charges.flatMap((charge) => charge.reference ?? []));
+  return (
+    spanDays < PERIOD_DAYS.monthly.min &&
+    references.size === charges.length &&
+    splitByAmount(charges).length === charges.length
+  );
+}
+
 /** Groups those of one merchant's `looseCharges` that are listed as seen once or irregular. */
 export function findUnscheduledDebits(
   looseCharges: Charges,
@@ -31,7 +44,7 @@ export function findUnscheduledDebits(
     const fallbackKey = isReadableName(charge.normalizedKey) ? '' : charge.amountCents;
     return `${charge.normalizedKey}|${references.get(charge) ?? fallbackKey}`;
   };
-  return splitCharges(collections, getGroupKey).filter((group) =>
-    isListed(group, ledgerEndDayNumber),
-  );
+  return splitCharges(collections, getGroupKey)
+    .filter((group) => isListed(group, ledgerEndDayNumber))
+    .flatMap((group) => (areSeparateContracts(group) ? splitByAmount(group) : [group]));
 }

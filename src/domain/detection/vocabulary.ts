@@ -5,6 +5,14 @@ function createPhrasePattern(phrases: readonly string[]): RegExp {
   return new RegExp(String.raw`(?:^| )(?:${phrases.join('|')})(?= |$)`);
 }
 
+/** Standard Bank types a debit order by its purpose. */
+const PURPOSE_PHRASES = [
+  '^(?:INSURANCE PREMIUM|VERSEKERINGSPREMIE|SERVICE AGREEMENT|DIENSOOREENKOMS)',
+  // Other banks' customers call their own payments this, so a name must follow.
+  '^(?:MEDICAL AID CONTRIBUTION|TELEPHONE ACCOUNT|ACCOUNT PAYMENT|MEMBERSHIP FEE|' +
+    '(?:LOAN|CREDIT AGREEMENT) REPAYMENT)(?=[ |]* [A-Z])',
+];
+
 const DEBIT_ORDER_PHRASES = [
   '(?:EFT |INTERNAL |EXTERNAL |DEBICHECK )?DEBIT[ -]?ORDERS?',
   'DEBIET ?ORDER',
@@ -15,23 +23,38 @@ const DEBIT_ORDER_PHRASES = [
   'EDO COLLECTION',
   'DEBIT TRANSFER',
   'DEBIETOORPLASING',
-  '^(?:INSURANCE PREMIUM|VERSEKERINGSPREMIE|SERVICE AGREEMENT|DIENSOOREENKOMS)',
   '^(?:D O|DD)',
+  ...PURPOSE_PHRASES,
 ];
 
+/** The card was at a till, so no merchant billed it. */
+const IN_PERSON_PHRASES = ['PHONE TAP', 'DIP TRANSACTION', '(?:CONTACTLESS|FUEL) PURCHASE'];
+
 const CARD_PHRASES = [
-  '(?:RECURRING |CHEQUE |DEBIT |CREDIT |VIRTUAL |POS )?CARD (?:PURCHASE|PAYMENT|REFUND)',
-  '(?:POS|ONLINE|INTERNATIONAL|OVERSEAS|CONTACTLESS)(?: LOCAL| INTERNATIONAL)? PURCHASE',
+  ...IN_PERSON_PHRASES,
+  '(?:RECURRING |CHEQUE |DEBIT |CREDIT |VIRTUAL |POS )?CARD (?:PURCHASE|REFUND)(?: WITH CASHBACK)?',
+  // A credit card payment repays the card.
+  '(?:RECURRING |CHEQUE |DEBIT |VIRTUAL |POS )?(?<!CREDIT )CARD PAYMENT',
+  '(?:POS|ONLINE|INTERNATIONAL|OVERSEAS)(?: LOCAL| INTERNATIONAL)? PURCHASE',
+  'CARD ON FILE|ONLINE TRANSACTION|(?:APPLE|GOOGLE|SAMSUNG) PAY',
   '(?:TJEK|DEBIET)?KAART-?AANKOOP',
   String.raw`CARD(?: NO)?(?= \|)`,
   'EFFEC',
   '^(?:POS|PURCHASE|PURCH|AANKOOP)',
 ];
 
+const PAYMENT_WORDS = 'PAYMENT|PMT|TRANSF(?:ER)?|TRF';
+const PAYMENT_CHANNELS =
+  'FNB|BANKING|APP|IB|OB|INTERNET|DIGITAL|ELECTRONIC(?: ACCOUNT)?|EXTERNAL|IMMEDIATE|IMDTE|' +
+  'SCHEDULED|RECURRING|PAYSHAP|RTC|CAPITEC PAY';
+/** Absa puts the beneficiary's bank before the beneficiary. */
+const BENEFICIARY_BANKS = '(?:ABSA|FIRSTRAND) BANK';
+
 const OWN_PAYMENT_PHRASES = [
-  '(?:(?:FNB|BANKING|APP|IB|OB|INTERNET|DIGITAL|EXTERNAL|IMMEDIATE|SCHEDULED|RECURRING|PAYSHAP|RTC) )+' +
-    '(?:PAYMENT|PMT|TRANSFER|TRF)(?: DT)?(?: ABSA BANK)?',
-  '^(?:PAYMENT|TRANSFER|TRF|EFT|BETALING|OORPLASING|PAYSHAP)',
+  // Whatever a bank calls the channel, the name follows "payment to".
+  `^(?:[A-Z-]+ ){0,3}(?:${PAYMENT_WORDS}) TO(?: ${BENEFICIARY_BANKS})?`,
+  `(?:(?:${PAYMENT_CHANNELS}) )+(?:${PAYMENT_WORDS})(?: DT)?(?:[ |]+${BENEFICIARY_BANKS})?`,
+  `^(?:${PAYMENT_WORDS}|EFT|BETALING|OORPLASING|PAYSHAP)(?: OUT| EXT DEBIT)?`,
   'STOP ORDER',
   'STANDING ORDER',
 ];
@@ -48,6 +71,8 @@ const RETURN_PHRASES = [
 ];
 
 export const DEBIT_ORDER_PATTERN = createPhrasePattern(DEBIT_ORDER_PHRASES);
+export const PURPOSE_PATTERN = createPhrasePattern(PURPOSE_PHRASES);
+export const IN_PERSON_PATTERN = createPhrasePattern(IN_PERSON_PHRASES);
 export const CARD_PATTERN = createPhrasePattern(CARD_PHRASES);
 export const OWN_PAYMENT_PATTERN = createPhrasePattern(OWN_PAYMENT_PHRASES);
 export const RETURN_PATTERN = createPhrasePattern(RETURN_PHRASES);
@@ -64,20 +89,36 @@ export const TYPE_PHRASES_PATTERN = new RegExp(
   'g',
 );
 
-/** Words that introduce a name or a reference, and card processors that precede a merchant. */
-export const LEADING_FILLER_PATTERN =
-  /^(?:(?:TO|AT|FROM|AAN|THE|DT|DEBIT|EXTERNAL|INTERNAL|PAYPAL|PAYFAST|PAYU|YOCO|ZAPPER|SNAPSCAN|SQ|DLO|IK|WWW)[ .])+/;
+const FILLER_WORDS = 'TO|AT|FROM|AAN|THE|DT|DEBIT|EXTERNAL|INTERNAL|SETTLEMENT|CHQ(?: CARD)?|WWW';
+const CARD_PROCESSORS = 'PAYPAL|PAYFAST|PAYU|YOCO|ZAPPER|SNAPSCAN|SQ|DLO|IK|S2S|HPY|DNH';
 
-export const REFERENCE_LABELS = 'REF|REFERENCE|VERW|POL|POLICY|INV|ACC|NO|NR|ID|TXN|TRN';
+/** Words that introduce a name or a reference, and card processors that precede a merchant. */
+export const LEADING_FILLER_PATTERN = new RegExp(
+  `^(?:(?:${FILLER_WORDS}|${CARD_PROCESSORS})[ .]|FOR-)+`,
+);
+
+/** A card processor that is joined to the merchant's name, as in C*SHOP or S2S*SHOP. */
+export const PROCESSOR_PREFIX_PATTERN = new RegExp(
+  String.raw`^(?:[A-Z]{1,2}|${CARD_PROCESSORS})\*`,
+);
+
+/** Words that introduce a number, and so are no part of the name before them. */
+export const REFERENCE_LABELS = 'FROM|REF|REFERENCE|VERW|POL|POLICY|INV|ACC|NO|NR|ID|TXN|TRN';
 
 /** Bureaus collect for others, so their name is used only when there is no other. */
 export const BUREAU_NAMES = 'NETCASH|SAGEPAY|NUPAY|MULTID|STRATCOL|HYPHEN|REALPAY|MOBISUB';
 
 export const CASH_OR_PREPAID_PATTERN = createPhrasePattern([
   'ATM|OTM|AUTOBANK|WITHDRAWAL|KONTANT(?:ONTTREKKING)?|CASHSEND|EWALLET',
+  'SEND MONEY|INSTANT ?MON(?:EY)?',
   String.raw`^CASH(?=$| \|)|CASH (?:SEND|SENT|ADVANCE|BACK)`,
   String.raw`^(?:SEND|ELECTRICITY)(?= \|)`, // Followed by a phone or meter number
   'PRE-?PAID|VOORAFBETAALDE?|AIRTIME|LUGTYD|DATA BUNDLE|ELECTRICITY DEBIT',
+]);
+
+/** The bank moves the change from purchases, or the month's interest, to a savings account. */
+export const SAVINGS_SWEEP_PATTERN = createPhrasePattern([
+  'ROUND-?UP TRANSFER|INTEREST SWEEP|^BYC DEBIT',
 ]);
 
 const FEE_WORDS = 'FEES?|CHARGES?|[A-Z]*FOOIE?|KOSTE';
@@ -92,7 +133,8 @@ const BANK_SERVICE_WORDS = [
 export const ITEM_FEE_PATTERN = createPhrasePattern([
   `(?:${BANK_SERVICE_WORDS}) (?:${FEE_WORDS})`,
   '^(?:SERVICE |BANK )?(?:FEES?|CHARGES|[A-Z]*FOOIE?)|^(?:SERVICE|BANK) CHARGE|^BANKKOSTE',
-  '^(?:INT|INTEREST) (?:ON|CHARGED)|^DEBIT INTEREST',
+  '^(?:INT|INTEREST) (?:ON|CHARGED)|^(?:DEBIT|OVERDRAFT|EXCESS) INTEREST',
+  '^DECLINED',
 ]);
 
 const ACCOUNT_FEE_WORDS =
@@ -112,12 +154,15 @@ export const SHOPPING_PATTERN = createPhrasePattern([
   'PHARMACY|APTEEK|BARBERS?|SALON|HARDWARE|CINEMAS?',
 ]);
 
-const BILLING_TOWNS =
+const BILLING_LOCATIONS =
   'CAPE TOWN|JOHANNESBURG|SANDTON|PRETORIA|CENTURION|MIDRAND|RANDBURG|DURBAN|STELLENBOSCH|' +
-  'LONDON|DUBLIN|CORK|AMSTERDAM|STOCKHOLM|LUXEMBOURG|SINGAPORE|SAN FRANCISCO|LOS GATOS|NEW YORK';
+  'LONDON|DUBLIN|CORK|AMSTERDAM|STOCKHOLM|LUXEMBOURG|SINGAPORE|SAN FRANCISCO|LOS GATOS|NEW YORK|' +
+  'UNITED STATES|UNITED KINGDOM|IRELAND|NETHERLANDS|SWEDEN';
 
 /** Card networks append the merchant's town and country, which some banks join to the name. */
-export const CARD_LOCATION_PATTERN = new RegExp(`(?:${BILLING_TOWNS}) ?[A-Z]{2,3}$|ZAF?$`);
+export const CARD_LOCATION_PATTERN = new RegExp(`(?:${BILLING_LOCATIONS}) ?[A-Z]{2,3}$|ZAF?$`);
 
-/** The town that follows a card merchant's name. */
-export const CARD_TOWN_PATTERN = new RegExp(`(?: ?(?:${BILLING_TOWNS})(?: ?[A-Z]{2,3})?| ZAF?)$`);
+/** The town or country that follows a card merchant's name. */
+export const CARD_TOWN_PATTERN = new RegExp(
+  `(?: ?(?:${BILLING_LOCATIONS})(?: ?[A-Z]{2,3})?| ZAF?)$`,
+);

@@ -24,6 +24,8 @@ import { isMostlyConsecutive } from './seriesLinks';
 const PERIOD_FRACTIONS = { min: 0.75, max: 1.3 };
 /** More strays than one per this many charges point to a second debit, or to shopping. */
 const CHARGES_PER_TOLERATED_STRAY = 10;
+/** A beneficiary is no shop, and a bill that is paid by hand gets a top-up now and then. */
+const PAYMENTS_PER_TOLERATED_STRAY = 4;
 
 /** Returns whether `later` can be the next charge of the debit that took `earlier`. */
 function canFollow(
@@ -42,13 +44,13 @@ function canFollow(
   );
   if (isAroundDecemberRun && later.wording.kind !== 'card') return true;
 
-  // Out of rhythm, only a collector's name or an unchanged amount ties two charges together.
+  // Out of rhythm, only a collector, a beneficiary or an unchanged amount ties two charges together.
   const difference = getAmountDifference(earlier.amountCents, later.amountCents);
   if (intervalDays <= MAX_REPEAT_DAYS[cadence]) {
     return difference === 0 && (isCollection(later) || intervalDays <= MAX_DOUBLE_CHARGE_DAYS);
   }
   const tolerance = periodFraction > 1 ? NEAR_AMOUNT_TOLERANCE : 0;
-  return isCollection(later) || difference <= tolerance;
+  return isCollection(later) || later.wording.kind === 'ownPayment' || difference <= tolerance;
 }
 
 /** Of two charges that cannot follow each other, keeps the one nearer to the amount before. */
@@ -78,14 +80,16 @@ function hasAmountJump(charges: Charges): boolean {
 /** Returns nearly all of `group` as one series, or nothing. */
 export function fitWholeGroup(group: Charges): Series[] {
   const isContract = group.every(isCollection);
-  const { amountCents } = getFirstItem(group);
+  const { amountCents, wording } = getFirstItem(group);
   const hasOneAmount = group.every((charge) => charge.amountCents === amountCents);
-  const cadence = findCadence(group, isContract && hasOneAmount);
+  const cadence = findCadence(group, hasOneAmount);
   if (!cadence) return [];
 
   const series = { cadence, charges: removeStrays(group, cadence) };
   const strayCount = group.length - series.charges.length;
-  if (strayCount * CHARGES_PER_TOLERATED_STRAY > group.length) return [];
+  const chargesPerStray =
+    wording.kind === 'ownPayment' ? PAYMENTS_PER_TOLERATED_STRAY : CHARGES_PER_TOLERATED_STRAY;
+  if (strayCount * chargesPerStray > group.length) return [];
   // Two monthly debits that fall a week apart must not pass as one weekly debit.
   if (cadence === 'weekly' && hasAmountJump(series.charges)) return [];
   return isContract || isMostlyConsecutive(series) ? [series] : [];

@@ -7,18 +7,28 @@ import {
   CARD_TOWN_PATTERN,
   CASH_OR_PREPAID_PATTERN,
   DEBIT_ORDER_PATTERN,
+  IN_PERSON_PATTERN,
   ITEM_FEE_PATTERN,
   LEADING_FILLER_PATTERN,
   OWN_PAYMENT_PATTERN,
+  PURPOSE_PATTERN,
   REFERENCE_LABELS,
   RETURN_PATTERN,
+  SAVINGS_SWEEP_PATTERN,
   SHOPPING_PATTERN,
   TYPE_PHRASES_PATTERN,
 } from './vocabulary';
 
 /** The transaction type that a description states. */
 export type TransactionKind =
-  'debitOrder' | 'card' | 'ownPayment' | 'accountFee' | 'itemFee' | 'cashOrPrepaid' | 'unstated';
+  | 'debitOrder'
+  | 'card'
+  | 'ownPayment'
+  | 'accountFee'
+  | 'itemFee'
+  | 'cashOrPrepaid'
+  | 'savingsSweep'
+  | 'unstated';
 
 /** What the words of a description say, whatever its codes, dates and amounts. */
 export interface Wording {
@@ -28,6 +38,7 @@ export interface Wording {
   /** The start of the name, which stays the same when the name is cut or ends differently. */
   nameStem: string;
   hasReturnWord: boolean;
+  /** The name is a kind of shop, or the card was at a till. */
   hasShoppingWord: boolean;
   /** The description contains NAEDO or MOBISUB. */
   hasRiskWord: boolean;
@@ -45,6 +56,7 @@ function detectKind(template: string): TransactionKind {
   if (ITEM_FEE_PATTERN.test(template)) return 'itemFee';
   if (DEBIT_ORDER_PATTERN.test(template)) return 'debitOrder';
   if (CASH_OR_PREPAID_PATTERN.test(template)) return 'cashOrPrepaid';
+  if (SAVINGS_SWEEP_PATTERN.test(template)) return 'savingsSweep';
   if (CARD_PATTERN.test(template)) return 'card';
   if (OWN_PAYMENT_PATTERN.test(template)) return 'ownPayment';
   return CARD_LOCATION_PATTERN.test(template) ? 'card' : 'unstated';
@@ -84,9 +96,11 @@ function extractName(template: string, kind: TransactionKind): string {
     const singleName = removeRepetition(name);
     return kind === 'card' ? removeTown(singleName) : singleName;
   }
+  // Without a code beside them, "Transfer" and "Insurance premium" are what the user calls it.
+  const wholeText = template.includes(BOUNDARY) ? '' : template;
   // A beneficiary can be called Jan or April.
-  if (kind === 'ownPayment') return findFirstName(untypedTemplate) ?? '';
-  return BUREAU_PATTERN.exec(template)?.[1] ?? '';
+  if (kind === 'ownPayment') return findFirstName(untypedTemplate) ?? wholeText;
+  return BUREAU_PATTERN.exec(template)?.[1] ?? (PURPOSE_PATTERN.test(template) ? wholeText : '');
 }
 
 function getNameStem(normalizedKey: string): string {
@@ -110,7 +124,7 @@ export function parseWording(rawTemplate: string): Wording {
     normalizedKey,
     nameStem: getNameStem(normalizedKey),
     hasReturnWord: RETURN_PATTERN.test(template),
-    hasShoppingWord: SHOPPING_PATTERN.test(normalizedKey),
+    hasShoppingWord: SHOPPING_PATTERN.test(normalizedKey) || IN_PERSON_PATTERN.test(template),
     hasRiskWord: /NAEDO|MOBISUB/.test(template),
   };
 }

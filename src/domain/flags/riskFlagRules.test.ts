@@ -76,6 +76,14 @@ describe('postPaydayFirst', () => {
     });
   });
 
+  test.each([
+    ['2026-05-26', 'New after payday'],
+    ['2026-05-27', 'Began after payday'],
+  ])('from 27 March to %s is titled "%s"', async (lastDate, expectedTitle) => {
+    const rows = buildOutflows(GYM, 89, ['2026-03-27', '2026-04-28', lastDate]);
+    expect((await findFlags(rows)).postPaydayFirst.title).toBe(expectedTitle);
+  });
+
   test('says that a debit in the first month of the statements may be older', async () => {
     expect(
       (await findFlags([buildOutflow('2026-03-27', GYM, 89)])).postPaydayFirst.reason,

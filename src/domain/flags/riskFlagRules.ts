@@ -11,6 +11,8 @@ import type { FlagInput, FlagRule } from './flagRule';
 import type { FlagFinding } from './types';
 
 const MAX_DAYS_AFTER_PAYDAY = 3;
+/** A debit whose charges span more days than this is no longer new. */
+const MAX_NEW_DEBIT_DAYS = 60;
 const FIRST_MONTH_DAYS = 31;
 const DRIFT_THRESHOLD_PERCENT = 10;
 const RENEWAL_WARNING_DAYS = 30;
@@ -79,9 +81,10 @@ function evaluatePostPaydayFirst(input: FlagInput): FlagFinding | null {
   if (dayCount > MAX_DAYS_AFTER_PAYDAY) return null;
   const timing = dayCount === 0 ? 'your payday' : `${formatCount(dayCount, 'day')} after payday`;
   const mayBeOlder = countDaysBetween(input.statementPeriod.firstDate, date) < FIRST_MONTH_DAYS;
+  const isNew = countDaysBetween(date, input.debit.lastDate) <= MAX_NEW_DEBIT_DAYS;
   return {
     type: 'postPaydayFirst',
-    title: 'New after payday',
+    title: isNew ? 'New after payday' : 'Began after payday',
     reason:
       `It first took ${formatRand(amountCents)} on ${formatDayMonthYear(date)}, ${timing}.` +
       (mayBeOlder ? ' Your statements start around then, so the debit may be older.' : ''),

@@ -109,6 +109,7 @@ describe('rows that are not transactions', () => {
     ['a repeated header', HEADER],
     ['an opening balance', '2026-03-01,Opening Balance,1000.00'],
     ['a balance brought forward', '2026-03-01,BALANCE B/F,1000.00'],
+    ['an abbreviated balance label', '2026-03-01,Bal Brought Forward,1000.00'],
     ['an Afrikaans closing balance', '2026-03-31,Sluitingsaldo,680.00'],
     ['an undated total', 'Total,,-320.00'],
     ['a dated total', '2026-03-31,Total,-320.00'],

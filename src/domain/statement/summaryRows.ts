@@ -4,8 +4,8 @@ import { parseAmountCell, toSignedCents } from './amountCell';
 import { getCellTexts, type CsvRow } from './csvRows';
 import type { StatementTransaction } from './types';
 
-const OPENING_LABEL = String.raw`(?:open(?:ing)?|start(?:ing)?|previous) balance|(?:balance )?(?:brought forward|b/fw?d?)|openings?saldo|beginsaldo|(?:saldo )?oorgebring`;
-const CLOSING_LABEL = String.raw`(?:clos(?:e|ing)|end(?:ing)?|available|current) balance|(?:balance )?(?:carried forward|c/fw?d?)|(?:af)?sluitings?saldo|eindsaldo|(?:saldo )?oorgedra|provisional statement|balance|saldo`;
+const OPENING_LABEL = String.raw`(?:open(?:ing)?|start(?:ing)?|previous) balance|(?:bal(?:ance)? )?(?:brought forward|b/fw?d?)|openings?saldo|beginsaldo|(?:saldo )?oorgebring`;
+const CLOSING_LABEL = String.raw`(?:clos(?:e|ing)|end(?:ing)?|available|current) balance|(?:bal(?:ance)? )?(?:carried forward|c/fw?d?)|(?:af)?sluitings?saldo|eindsaldo|(?:saldo )?oorgedra|provisional statement|balance|saldo`;
 const TOTAL_LABEL = String.raw`(?:sub|grand) ?-?total|totals|totaal|total(?=:)|total (?:debits?|credits?|fees|money (?:in|out))`;
 const LABEL_END = String.raw`(?: as (?:at|of)\b.*|[\s\d:./-]*)$`;
 
