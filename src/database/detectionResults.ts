@@ -4,7 +4,7 @@ import { groupBy } from '../domain/collections';
 import type { RecurringDebit } from '../domain/debit';
 import type { ChangeContext } from './derivedData';
 import { deleteRows, insertRows, selectRows, updateRows } from './rows';
-import { readSnapshot } from './snapshot';
+import { readCharges } from './snapshot';
 import type { SqlDatabase } from './sqlDatabase';
 import { debitsTable, disputesTable, flagsTable } from './tables';
 
@@ -18,7 +18,7 @@ export function saveDetectedDebits(
   const { debits, debitIdByTransactionId, mergedDebitIds } = reconcileDebits({
     detectedDebits,
     savedDebits,
-    savedCharges: readSnapshot(database).charges,
+    savedCharges: readCharges(database),
     actedOnDebitIds: readActedOnDebitIds(database),
     now,
     createId,

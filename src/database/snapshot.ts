@@ -50,7 +50,7 @@ export function readStoredSettings(database: SqlDatabase): Settings {
   return selectRows(database, settingsTable)[0] ?? DEFAULT_SETTINGS;
 }
 
-function readCharges(database: SqlDatabase): Charge[] {
+export function readCharges(database: SqlDatabase): Charge[] {
   return database
     .getAllSync<Omit<Charge, 'isReturned'> & { isReturned: number }>(
       `SELECT id, debitId, date, description, amountCents, isReturned FROM transactions

@@ -22,3 +22,13 @@ export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+export function getFirstItem<Item>(items: readonly Item[]): Item {
+  const item = items[0];
+  if (item === undefined) throw new Error('Expected items to hold at least one element');
+  return item;
+}
+
+export function getLastItem<Item>(items: readonly Item[]): Item {
+  return getFirstItem(items.slice(-1));
+}

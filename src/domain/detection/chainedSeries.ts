@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { getFirstItem, getLastItem, sumBy } from '../collections';
 import { CADENCES, type Cadence } from '../debit';
 import { PERIOD_DAYS } from '../schedule/periods';
 import { buildChains } from './chains';
@@ -7,8 +7,6 @@ import {
   NEAR_AMOUNT_TOLERANCE,
   findNearestIndex,
   getAmountDifference,
-  getFirstItem,
-  getLastItem,
   type Charges,
   type Series,
 } from './series';

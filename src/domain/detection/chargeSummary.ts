@@ -1,6 +1,5 @@
-import { sumBy } from '../collections';
+import { getFirstItem, getLastItem, sumBy } from '../collections';
 import type { Charge, DebitPattern } from '../debit';
-import { getFirstItem, getLastItem } from './series';
 
 type ChargeSummary = Pick<
   DebitPattern,

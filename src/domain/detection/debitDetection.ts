@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { getLastItem, groupBy } from '../collections';
 import type { Cadence, DebitKind, DebitPattern } from '../debit';
 import { inferSchedule } from '../schedule/scheduleInference';
 import { summarizeCharges } from './chargeSummary';
@@ -8,13 +8,7 @@ import { findMerchantSeries } from './merchantSeries';
 import { readsAsDebitOrder, selectReference } from './references';
 import { findRetries, findReturnedCharges } from './returnedCharges';
 import { removeRepeats } from './rhythm';
-import {
-  compareTransactions,
-  excludeSeries,
-  getLastItem,
-  splitCharges,
-  type Charges,
-} from './series';
+import { compareTransactions, excludeSeries, splitCharges, type Charges } from './series';
 import { findUnscheduledDebits } from './unscheduledDebits';
 
 export interface DetectedDebit extends DebitPattern {

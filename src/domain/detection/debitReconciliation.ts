@@ -1,10 +1,9 @@
 import type { Timestamp } from '../calendarDate';
-import { compareStrings, groupBy } from '../collections';
+import { compareStrings, getFirstItem, groupBy } from '../collections';
 import type { Charge, DebitPattern, RecurringDebit } from '../debit';
 import { summarizeCharges } from './chargeSummary';
 import type { DetectedDebit } from './debitDetection';
 import { matchByPattern, matchByTransactions } from './debitMatching';
-import { getFirstItem } from './series';
 
 export interface ReconciliationInput {
   detectedDebits: readonly DetectedDebit[];

@@ -1,5 +1,6 @@
+import { getFirstItem, getLastItem } from '../collections';
 import { findKnownMerchantName } from './knownMerchants';
-import { getFirstItem, getLastItem, type Charges } from './series';
+import { type Charges } from './series';
 
 const UNKNOWN_MERCHANT_NAME = 'Unknown collector';
 /** The name comes from this many of the latest charges. */

@@ -1,5 +1,6 @@
+import { getLastItem } from '../collections';
 import type { ClassifiedTransaction } from './classification';
-import { getLastItem, type Charges } from './series';
+import { type Charges } from './series';
 
 /** A code that repeats sooner is a batch number, or belongs to one re-presented collection. */
 const MIN_STABLE_SPAN_DAYS = 5;

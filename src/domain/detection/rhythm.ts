@@ -1,8 +1,9 @@
+import { getFirstItem, getLastItem } from '../collections';
 import { CADENCES, type Cadence } from '../debit';
 import { getMonthIndex } from '../schedule/dayNumbers';
 import { MAX_LATE_DAYS_IN_DECEMBER, PERIOD_DAYS, isEarlyDecember } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
-import { getFirstItem, getLastItem, mapAdjacentPairs, type Charges } from './series';
+import { mapAdjacentPairs, type Charges } from './series';
 
 /** A charge at most this long after the first of its period repeats that charge. */
 export const MAX_REPEAT_DAYS: Record<Cadence, number> = { weekly: 2, monthly: 14, annual: 25 };

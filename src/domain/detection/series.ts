@@ -36,16 +36,6 @@ export function getAmountDifference(leftCents: number, rightCents: number): numb
   return Math.abs(leftCents - rightCents) / Math.max(Math.abs(leftCents), Math.abs(rightCents));
 }
 
-export function getFirstItem<Item>(items: readonly Item[]): Item {
-  const item = items[0];
-  if (item === undefined) throw new Error('Expected items to hold at least one element');
-  return item;
-}
-
-export function getLastItem<Item>(items: readonly Item[]): Item {
-  return getFirstItem(items.slice(-1));
-}
-
 /** Maps each item and its successor to a result. */
 export function mapAdjacentPairs<Item, Result>(
   items: readonly Item[],

@@ -1,8 +1,8 @@
-import { sumBy } from '../collections';
+import { getLastItem, sumBy } from '../collections';
 import { PERIOD_DAYS } from '../schedule/periods';
 import { splitByAmount } from './priceGroups';
 import { isCollection } from './references';
-import { getAmountDifference, getLastItem, type Charges, type Series } from './series';
+import { getAmountDifference, type Charges, type Series } from './series';
 import {
   countLongestRun,
   listLinks,

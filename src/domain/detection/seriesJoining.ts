@@ -1,3 +1,4 @@
+import { getFirstItem, getLastItem } from '../collections';
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
 import { isCollection } from './references';
@@ -9,8 +10,6 @@ import {
   compareTransactions,
   findNearestIndex,
   getAmountDifference,
-  getFirstItem,
-  getLastItem,
   type Charges,
   type Series,
 } from './series';

@@ -1,3 +1,4 @@
+import { getFirstItem } from '../collections';
 import { findDominantChains, findIsolatedChains } from './chainedSeries';
 import { splitByAmount, splitIntoPriceBands } from './priceGroups';
 import {
@@ -5,7 +6,6 @@ import {
   MAX_UNNAMED_PRICE_CHANGE,
   NEAR_AMOUNT_TOLERANCE,
   excludeSeries,
-  getFirstItem,
   splitCharges,
   type Charges,
   type Series,

@@ -1,9 +1,10 @@
+import { getFirstItem, getLastItem } from '../collections';
 import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
 import { splitByAmount } from './priceGroups';
 import { findStableReferences, readsAsDebitOrder } from './references';
-import { getFirstItem, getLastItem, splitCharges, type Charges } from './series';
+import { splitCharges, type Charges } from './series';
 import { isReadableName } from './wording';
 
 /** More recent amounts than this, without a type word, are purchases that carry a till number. */

@@ -1,3 +1,4 @@
+import { getFirstItem } from '../collections';
 import type { Cadence } from '../debit';
 import { PERIOD_DAYS } from '../schedule/periods';
 import type { ClassifiedTransaction } from './classification';
@@ -13,7 +14,6 @@ import {
   MAX_PRICE_CHANGE,
   NEAR_AMOUNT_TOLERANCE,
   getAmountDifference,
-  getFirstItem,
   mapAdjacentPairs,
   type Charges,
   type Series,

@@ -1,7 +1,7 @@
+import { getLastItem } from '../collections';
 import { addCalendarDays, toCalendarDate, toDayNumber } from '../calendarDate';
 import { formatDayMonth, formatDayMonthYear } from '../dateFormat';
 import type { Charge, RecurringDebit } from '../debit';
-import { getLastItem } from '../detection/series';
 import { DISPUTE_WINDOW_DAYS } from '../dispute/disputeRules';
 import { formatRand } from '../money';
 import { hasSeriesStopped } from '../schedule/expectedDates';

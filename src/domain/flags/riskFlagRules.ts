@@ -1,8 +1,8 @@
+import { getFirstItem, getLastItem } from '../collections';
 import { countDaysBetween, toDayNumber } from '../calendarDate';
 import { formatCount } from '../countFormat';
 import { formatDayMonth, formatDayMonthYear } from '../dateFormat';
 import { findKnownMerchantName } from '../detection/knownMerchants';
-import { getFirstItem, getLastItem } from '../detection/series';
 import { isReadableName } from '../detection/wording';
 import { formatRand } from '../money';
 import { countDaysSincePayday } from '../schedule/payday';
