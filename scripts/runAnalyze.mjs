@@ -9,6 +9,7 @@ const { outputFiles } = await build({
   bundle: true,
   platform: 'node',
   external: ['sql.js'],
+  define: { 'process.env.NODE_ENV': '"production"' },
   write: false,
 });
 compileFunction(outputFiles[0].text, ['require'])(createRequire(import.meta.url));

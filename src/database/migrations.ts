@@ -69,8 +69,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE importLinks (
     importId TEXT NOT NULL REFERENCES imports (id) ON DELETE CASCADE,
     transactionId TEXT NOT NULL REFERENCES transactions (id) ON DELETE CASCADE,
-    description TEXT,
-    hash TEXT,
+    description TEXT NOT NULL,
+    hash TEXT NOT NULL,
     PRIMARY KEY (transactionId, importId)
   );
 

@@ -35,10 +35,13 @@ export function insertRows<Row>(
   const columns = listColumns<Row>(table.columns);
   const rowPlaceholder = `(${columns.map(() => '?').join(', ')})`;
   for (const chunk of splitIntoChunks(rows, ROWS_PER_INSERT)) {
+    // A loop, because flatMap is several times slower over this many values.
+    const parameters: SqlValue[] = [];
+    for (const row of chunk) parameters.push(...encodeFields(table, columns, row));
     database.runSync(
       `INSERT INTO ${table.name} (${columns.join(', ')})
        VALUES ${chunk.map(() => rowPlaceholder).join(', ')}`,
-      chunk.flatMap((row) => encodeFields(table, columns, row)),
+      parameters,
     );
   }
 }

@@ -5,8 +5,12 @@ import { insertRows } from './rows';
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
 import { sealsTable, settingsTable } from './tables';
 
-/** These hold per connection. `secure_delete` zeroes deleted rows in the file. */
-export const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;';
+/**
+ * These hold per connection. `secure_delete` zeroes deleted rows in the file. The 16 MB cache holds
+ * a ten-year import, whose random ids would otherwise write each index page many times.
+ */
+export const CONNECTION_PRAGMAS =
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -16384;';
 
 /** Sets the connection's pragmas and applies the pending migrations, all or none. */
 export function prepareDatabase(database: SqlDatabase): void {

@@ -100,8 +100,8 @@ const transactionSchema = z.object({
 const importLinkSchema = z.object({
   importId: id,
   transactionId: id,
-  description: z.string().nullable(),
-  hash: id.nullable(),
+  description: z.string(),
+  hash: id,
 });
 
 const flagSchema = z.object({

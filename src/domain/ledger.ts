@@ -27,11 +27,11 @@ export interface SavedTransaction {
   isReturned: boolean;
 }
 
-/** Records that an import held a transaction, so that undoing another import keeps the row. */
+/** Records that a later import also held a transaction, so that undoing the first keeps the row. */
 export interface ImportLink {
   importId: string;
   transactionId: string;
-  /** This import's own wording of the row and its hash. Null in the import that added the row. */
-  description: string | null;
-  hash: string | null;
+  /** The later import's own wording of the row. */
+  description: string;
+  hash: string;
 }

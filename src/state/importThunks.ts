@@ -5,7 +5,7 @@ import {
   insertImport,
   readLedger,
   readLedgerWithoutImport,
-  type ClassifiedLedgerRow,
+  type KeyedLedgerRow,
 } from '../database/ledgerQueries';
 import type { Period } from '../domain/calendarDate';
 import type { ProgressReporter } from '../domain/chunks';
@@ -114,12 +114,12 @@ export function undoImport(
   reportProgress: ProgressReporter,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { getDatabase }) => {
-    const remainingRows = readLedgerWithoutImport(getDatabase(), importId);
-    const ledger = await classifyTransactions(remainingRows, reportProgress);
+    const { otherRows, retainedRows } = readLedgerWithoutImport(getDatabase(), importId);
+    const ledger = await classifyTransactions([...otherRows, ...retainedRows], reportProgress);
     const detectedDebits = detectDebits(ledger);
     dispatch(
       commitChange((database, context) => {
-        deleteImport(database, importId, attachKeys(remainingRows, ledger));
+        deleteImport(database, importId, attachKeys(retainedRows, ledger));
         saveDetectedDebits(database, detectedDebits, context);
       }),
     );
@@ -129,7 +129,7 @@ export function undoImport(
 function attachKeys<Row extends LedgerRow>(
   rows: Row[],
   ledger: ClassifiedTransaction[],
-): (Row & ClassifiedLedgerRow)[] {
+): (Row & KeyedLedgerRow)[] {
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   return ledger.flatMap(({ id, normalizedKey, reference }) => {
     const row = rowsById.get(id);

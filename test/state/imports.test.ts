@@ -83,6 +83,13 @@ describe('undoing an import', () => {
     expect(listDates(account)).toEqual(expectedDates);
   });
 
+  test.each([0, 1])('at index %i and then the other one leaves nothing', async (firstIndex) => {
+    const account = await createTestAccount(GYM_STATEMENT, GYM_STATEMENT);
+    await undoImportAt(account, firstIndex);
+    await undoImportAt(account, 0);
+    expect(account.readTables()).toMatchObject({ transactions: [], importLinks: [] });
+  });
+
   test('announces the number of rows that only it holds', async () => {
     const account = await createTestAccount(GYM_STATEMENT, createStatement(DECEMBER_ROW));
     expect(account.dispatch(countUndoableTransactions(account.getSnapshot().imports[0].id))).toBe(
