@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  column: { width: '100%', maxWidth: 460 },
+  column: { width: '100%', maxWidth: metrics.columnMaxWidth },
 });
