@@ -12,7 +12,7 @@ export interface Period {
   lastDate: CalendarDate;
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {

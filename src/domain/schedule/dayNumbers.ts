@@ -1,6 +1,8 @@
 // Calendar arithmetic on day numbers (days since 1970-01-01) and month indexes (months since
 // January 1970). Detection does this for every row, and `Date` is slow on Hermes.
 
+import { MILLISECONDS_PER_DAY } from '../calendarDate';
+
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 export const MEAN_DAYS_PER_YEAR = 365.2425;
@@ -9,7 +11,6 @@ export const DECEMBER = 12;
 
 const EPOCH_YEAR = 1970;
 const EPOCH_ISO_WEEKDAY = 4;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 const firstDayNumberByMonthIndex = new Map<number, number>();
 
